@@ -1,0 +1,3 @@
+module cumbre.app/server
+
+go 1.26.8
