@@ -37,12 +37,48 @@ components:
       description: The registry of synced entities. Each property maps an entity type to the schema of its rows.
       type: object
       properties:
+        healthSample:
+          $ref: '#/components/schemas/HealthSample'
+        morningCheck:
+          $ref: '#/components/schemas/MorningCheck'
         setting:
           $ref: '#/components/schemas/Setting'
         allergy:
           $ref: '#/components/schemas/Allergy'
         bodyWeight:
           $ref: '#/components/schemas/BodyWeight'
+        habit:
+          $ref: '#/components/schemas/Habit'
+        habitCompletion:
+          $ref: '#/components/schemas/HabitCompletion'
+        badge:
+          $ref: '#/components/schemas/Badge'
+    HrvMethod:
+      description: HealthKit reports SDNN and Health Connect reports RMSSD. Their values are not comparable.
+      type: string
+      enum: [sdnn, rmssd]
+    HealthSample:
+      description: One metric's value on one date. The id is the UUIDv5 of the metric, the date and any HRV method.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - type: object
+          required: [metric, date, value]
+          properties:
+            metric: {$ref: '#/components/schemas/HealthMetric'}
+            date: {type: string, format: date}
+            value: {type: number, format: double, minimum: 0, maximum: 1000000}
+            hrvMethod: {$ref: '#/components/schemas/HrvMethod'}
+    MorningCheck:
+      description: Energy and sleep quality, rated without a session. The id is the UUIDv5 of the date.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - type: object
+          required: [date, createdAt, energy, sleep]
+          properties:
+            date: {type: string, format: date}
+            createdAt: {type: string, format: date-time}
+            energy: {type: integer, minimum: 1, maximum: 10}
+            sleep: {type: integer, minimum: 1, maximum: 10}
     Sex:
       type: string
       enum: [female, male]
@@ -140,3 +176,31 @@ components:
           properties:
             date: {type: string, format: date}
             weight: {$ref: '#/components/schemas/Weight'}
+    Habit:
+      description: A habit. Its streak and last completion are derived from its completions.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - type: object
+          required: [name, targetPerWeek, createdAt]
+          properties:
+            name: {type: string, minLength: 1, maxLength: 60}
+            targetPerWeek: {type: integer, minimum: 1, maximum: 7}
+            createdAt: {type: string, format: date-time}
+    HabitCompletion:
+      description: A habit done on one date. The id is the UUIDv5 of the habit's id and the date.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - type: object
+          required: [habitId, date]
+          properties:
+            habitId: {type: string, format: uuid}
+            date: {type: string, format: date}
+    Badge:
+      description: An earned badge. The id is the UUIDv5 of the code.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - type: object
+          required: [code, earnedAt]
+          properties:
+            code: {type: string, minLength: 1, maxLength: 40}
+            earnedAt: {type: string, format: date-time}
