@@ -1,0 +1,3 @@
+export { toQueryContext, type CommandContext, type QueryContext } from './context';
+export { openDatabase } from './openDatabase';
+export type * from './types';

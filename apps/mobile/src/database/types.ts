@@ -1,0 +1,69 @@
+import type { Observable } from 'rxjs';
+import type { RecordFields, SyncEntities } from '@/api/schema.gen';
+import type { CalendarDate } from '@/domain/calendar';
+
+export type EntityType = keyof SyncEntities;
+export type EntityRecord<Type extends EntityType> = NonNullable<SyncEntities[Type]>;
+
+/** A row without the fields that saving assigns. The conditional type keeps the members of a union apart. */
+export type Unsaved<Row> = Row extends unknown ? Omit<Row, Exclude<keyof RecordFields, 'id'>> : never;
+
+/** A row of any entity type, with the optional top-level fields that are indexed. */
+export type StoredRecord = RecordFields & { goalId?: string | null; sessionId?: string | null; date?: string | null };
+
+export interface RecordFilter {
+  goalId?: string;
+  sessionId?: string;
+  /** Inclusive bounds on the row's `date`. */
+  fromDate?: CalendarDate;
+  toDate?: CalendarDate;
+  includeDeleted?: boolean;
+}
+
+/** Returned rows can be shared between callers and must not be mutated. */
+export interface RecordReader {
+  /** Returns null for a missing or deleted row. */
+  getRecord<Type extends EntityType>(entityType: Type, id: string): Promise<EntityRecord<Type> | null>;
+  /** Returns the matching rows in no particular order. */
+  listRecords<Type extends EntityType>(entityType: Type, filter?: RecordFilter): Promise<EntityRecord<Type>[]>;
+  getLocalValue<Value>(key: string): Promise<Value | null>;
+}
+
+export interface Transaction extends RecordReader {
+  /** Creates, replaces or restores a row and queues it for sync. Saving identical fields writes nothing. */
+  saveRecord<Type extends EntityType>(
+    entityType: Type,
+    fields: Unsaved<EntityRecord<Type>>,
+  ): Promise<EntityRecord<Type>>;
+  saveRecords<Type extends EntityType>(
+    entityType: Type,
+    fieldsList: readonly Unsaved<EntityRecord<Type>>[],
+  ): Promise<EntityRecord<Type>[]>;
+  /** Replaces a row with a tombstone that keeps its fields. Does nothing for a missing or deleted row. */
+  deleteRecord(entityType: EntityType, id: string): Promise<void>;
+  /** Stores a JSON value on this phone only. Null removes the key. */
+  setLocalValue(key: string, value: unknown): Promise<void>;
+}
+
+export interface DatabaseChange {
+  entityTypes: ReadonlySet<string>;
+  localKeys: ReadonlySet<string>;
+  origin: 'local' | 'remote';
+}
+
+export interface Database extends RecordReader {
+  /** Emits after each commit that wrote something. */
+  readonly changes$: Observable<DatabaseChange>;
+  /**
+   * Commits everything that `work` writes, or nothing if it throws. Access is serialized, so `work` must read
+   * through its `transaction` argument: a call on the database itself would deadlock.
+   */
+  runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+export interface SqliteConnection {
+  /** Runs one statement and returns its rows, each as an array of column values. */
+  execute(sql: string, parameters: readonly unknown[]): Promise<unknown[][]>;
+  close(): Promise<void>;
+}
