@@ -37,6 +37,8 @@ components:
       description: The registry of synced entities. Each property maps an entity type to the schema of its rows.
       type: object
       properties:
+        adjustment:
+          $ref: '#/components/schemas/Adjustment'
         healthSample:
           $ref: '#/components/schemas/HealthSample'
         morningCheck:
@@ -55,6 +57,10 @@ components:
           $ref: '#/components/schemas/CustomShoppingItem'
         excludedIngredient:
           $ref: '#/components/schemas/ExcludedIngredient'
+        goal:
+          $ref: '#/components/schemas/Goal'
+        planBaseline:
+          $ref: '#/components/schemas/PlanBaseline'
         setting:
           $ref: '#/components/schemas/Setting'
         allergy:
@@ -67,6 +73,493 @@ components:
           $ref: '#/components/schemas/HabitCompletion'
         badge:
           $ref: '#/components/schemas/Badge'
+        sessionLog:
+          $ref: '#/components/schemas/SessionLog'
+        loggedSet:
+          $ref: '#/components/schemas/LoggedSet'
+        checkIn:
+          $ref: '#/components/schemas/CheckIn'
+        painReport:
+          $ref: '#/components/schemas/PainReport'
+        exerciseSwap:
+          $ref: '#/components/schemas/ExerciseSwap'
+        scheduleChange:
+          $ref: '#/components/schemas/ScheduleChange'
+        pause:
+          $ref: '#/components/schemas/Pause'
+        routineChoice:
+          $ref: '#/components/schemas/RoutineChoice'
+    AdjustmentRule:
+      description: In the order of evaluation and application.
+      type: string
+      enum:
+        - plan_created
+        - goal_edit
+        - reschedule
+        - manual_swap
+        - pain_swap
+        - load_change
+        - progress
+        - detraining
+        - volume_down
+        - readiness
+        - emergency_routine
+    EvidenceTopic:
+      type: string
+      enum:
+        - periodization
+        - taper
+        - volume
+        - volume_down
+        - load_progression
+        - pain
+        - readiness
+        - minimal_dose
+        - running_progression
+        - race_prediction
+        - detraining
+        - protein
+        - energy
+        - supplements
+        - verdict
+        - health_norms
+    SessionAvailability:
+      type: string
+      enum: [planned, skipped, paused]
+    BaselineChange:
+      description: Selects a baseline by id.
+      type: object
+      required: [type, after]
+      properties:
+        type:
+          type: string
+          enum: [baseline]
+        before:
+          type: string
+          format: uuid
+        after:
+          type: string
+          format: uuid
+    DateChange:
+      description: Moves a session.
+      type: object
+      required: [type, sessionId, date, before, after]
+      properties:
+        type:
+          type: string
+          enum: [date]
+        sessionId:
+          $ref: '#/components/schemas/SessionId'
+        date:
+          type: string
+          format: date
+        before:
+          type: string
+          format: date
+        after:
+          type: string
+          format: date
+    AvailabilityChange:
+      description: Skips a session or makes it a rest day.
+      type: object
+      required: [type, sessionId, date, before, after]
+      properties:
+        type:
+          type: string
+          enum: [availability]
+        sessionId:
+          $ref: '#/components/schemas/SessionId'
+        date:
+          type: string
+          format: date
+        before:
+          $ref: '#/components/schemas/SessionAvailability'
+        after:
+          $ref: '#/components/schemas/SessionAvailability'
+    ExerciseChange:
+      description: Replaces an exercise, or omits it when after is absent.
+      type: object
+      required: [type, sessionId, date, slotId, before]
+      properties:
+        type:
+          type: string
+          enum: [exercise]
+        sessionId:
+          $ref: '#/components/schemas/SessionId'
+        date:
+          type: string
+          format: date
+        slotId:
+          $ref: '#/components/schemas/ExerciseId'
+        before:
+          $ref: '#/components/schemas/ExerciseSlot'
+        after:
+          $ref: '#/components/schemas/ExerciseSlot'
+        startingLoad:
+          $ref: '#/components/schemas/WorkingLoad'
+    SetCountChange:
+      description: Sets an exercise's set count.
+      type: object
+      required: [type, sessionId, date, slotId, exerciseId, before, after]
+      properties:
+        type:
+          type: string
+          enum: [set_count]
+        sessionId:
+          $ref: '#/components/schemas/SessionId'
+        date:
+          type: string
+          format: date
+        slotId:
+          $ref: '#/components/schemas/ExerciseId'
+        exerciseId:
+          $ref: '#/components/schemas/ExerciseId'
+        before:
+          type: integer
+        after:
+          type: integer
+    EnduranceChange:
+      description: Shortens or replaces a run or cardio bout, or omits it when after is absent.
+      type: object
+      required: [type, sessionId, date, before]
+      properties:
+        type:
+          type: string
+          enum: [endurance]
+        sessionId:
+          $ref: '#/components/schemas/SessionId'
+        date:
+          type: string
+          format: date
+        before:
+          $ref: '#/components/schemas/EnduranceBlock'
+        after:
+          $ref: '#/components/schemas/EnduranceBlock'
+    RoutineChange:
+      description: Replaces a session with the emergency routine, or adds one when before is absent.
+      type: object
+      required: [type, sessionId, date, after]
+      properties:
+        type:
+          type: string
+          enum: [routine]
+        sessionId:
+          $ref: '#/components/schemas/SessionId'
+        date:
+          type: string
+          format: date
+        before:
+          $ref: '#/components/schemas/SessionContent'
+        after:
+          $ref: '#/components/schemas/SessionContent'
+    LoadChange:
+      description: Sets an exercise's working load for sessions on or after startDate.
+      type: object
+      required: [type, exerciseId, startDate, reason, before, after]
+      properties:
+        type:
+          type: string
+          enum: [load]
+        exerciseId:
+          $ref: '#/components/schemas/ExerciseId'
+        startDate:
+          type: string
+          format: date
+        reason:
+          $ref: '#/components/schemas/LoadReason'
+        before:
+          $ref: '#/components/schemas/WorkingLoad'
+        after:
+          $ref: '#/components/schemas/WorkingLoad'
+    PlanChange:
+      oneOf:
+        - $ref: '#/components/schemas/BaselineChange'
+        - $ref: '#/components/schemas/DateChange'
+        - $ref: '#/components/schemas/AvailabilityChange'
+        - $ref: '#/components/schemas/ExerciseChange'
+        - $ref: '#/components/schemas/SetCountChange'
+        - $ref: '#/components/schemas/EnduranceChange'
+        - $ref: '#/components/schemas/RoutineChange'
+        - $ref: '#/components/schemas/LoadChange'
+      discriminator:
+        propertyName: type
+        mapping:
+          baseline: '#/components/schemas/BaselineChange'
+          date: '#/components/schemas/DateChange'
+          availability: '#/components/schemas/AvailabilityChange'
+          exercise: '#/components/schemas/ExerciseChange'
+          set_count: '#/components/schemas/SetCountChange'
+          endurance: '#/components/schemas/EnduranceChange'
+          routine: '#/components/schemas/RoutineChange'
+          load: '#/components/schemas/LoadChange'
+    GoalEditField:
+      type: string
+      enum: [type, targetDate, weekdays, sessionMinutes, race, equipment, experience]
+    ProgressCondition:
+      type: string
+      enum: [no_sessions, sessions_not_done, sessions_not_rated, effort_high, pain]
+    VolumeComparison:
+      type: object
+      required: [setCountBefore, setCountAfter, minutesBefore, minutesAfter]
+      properties:
+        setCountBefore:
+          type: integer
+        setCountAfter:
+          type: integer
+        minutesBefore:
+          type: integer
+        minutesAfter:
+          type: integer
+    AdjustmentExplanation:
+      description: A code with parameters, which the app words in the user's language and units.
+      oneOf:
+        - type: object
+          required: [code, parameters]
+          properties:
+            code: {type: string, enum: [plan_created]}
+            parameters:
+              type: object
+              required: [goalType, targetDate, weekCount, sessionCount]
+              properties:
+                goalType: {$ref: '#/components/schemas/GoalType'}
+                targetDate: {type: string, format: date}
+                weekCount: {type: integer}
+                sessionCount: {type: integer}
+        - type: object
+          required: [code, parameters]
+          properties:
+            code: {type: string, enum: [goal_edited]}
+            parameters:
+              type: object
+              required: [changedFields, effectiveDate, targetDate, weekCount]
+              properties:
+                changedFields: {type: array, maxItems: 10, items: {$ref: '#/components/schemas/GoalEditField'}}
+                effectiveDate: {type: string, format: date}
+                targetDate: {type: string, format: date}
+                weekCount: {type: integer}
+        - type: object
+          required: [code, parameters]
+          properties:
+            code: {type: string, enum: [session_moved, session_started_early]}
+            parameters:
+              type: object
+              required: [fromDate, toDate]
+              properties:
+                fromDate: {type: string, format: date}
+                toDate: {type: string, format: date}
+        - type: object
+          required: [code, parameters]
+          properties:
+            code: {type: string, enum: [session_skipped]}
+            parameters:
+              type: object
+              required: [date]
+              properties:
+                date: {type: string, format: date}
+        - type: object
+          required: [code, parameters]
+          properties:
+            code: {type: string, enum: [plan_paused]}
+            parameters:
+              type: object
+              required: [reason, startDate, endDate, sessionCount]
+              properties:
+                reason: {$ref: '#/components/schemas/PauseReason'}
+                startDate: {type: string, format: date}
+                endDate: {type: string, format: date}
+                sessionCount: {type: integer}
+        - type: object
+          required: [code, parameters]
+          properties:
+            code: {type: string, enum: [exercise_swapped]}
+            parameters:
+              type: object
+              required: [exerciseId, replacementId, scope]
+              properties:
+                exerciseId: {$ref: '#/components/schemas/ExerciseId'}
+                replacementId: {$ref: '#/components/schemas/ExerciseId'}
+                scope: {$ref: '#/components/schemas/SwapScope'}
+        - type: object
+          required: [code, parameters]
+          properties:
+            code: {type: string, enum: [pain_swap]}
+            parameters:
+              type: object
+              required: [areas, pain, endDate, sessionCount, evaluationAreas]
+              properties:
+                areas: {$ref: '#/components/schemas/BodyAreaList'}
+                pain: {type: integer}
+                endDate: {type: string, format: date}
+                sessionCount: {type: integer}
+                evaluationAreas: {$ref: '#/components/schemas/BodyAreaList'}
+        - type: object
+          required: [code, parameters]
+          properties:
+            code: {type: string, enum: [load_change]}
+            parameters:
+              type: object
+              required: [raisedCount, heldCount, droppedCount]
+              properties:
+                raisedCount: {type: integer}
+                heldCount: {type: integer}
+                droppedCount: {type: integer}
+        - type: object
+          required: [code, parameters]
+          properties:
+            code: {type: string, enum: [progress_made]}
+            parameters:
+              type: object
+              required: [sessionCount, meanEffort, rises]
+              properties:
+                sessionCount: {type: integer}
+                meanEffort: {type: number, format: double}
+                rises: {type: array, maxItems: 100, items: {$ref: '#/components/schemas/LoadChange'}}
+                runningCapMinutes: {type: integer}
+        - type: object
+          required: [code, parameters]
+          properties:
+            code: {type: string, enum: [progress_withheld]}
+            parameters:
+              type: object
+              required: [failedConditions, sessionCount, doneCount]
+              properties:
+                failedConditions: {type: array, maxItems: 5, items: {$ref: '#/components/schemas/ProgressCondition'}}
+                sessionCount: {type: integer}
+                doneCount: {type: integer}
+                meanEffort: {type: number, format: double}
+                highestPain: {type: integer}
+                runningCapMinutes: {type: integer}
+        - type: object
+          required: [code, parameters]
+          properties:
+            code: {type: string, enum: [detraining]}
+            parameters:
+              type: object
+              required: [dayCount, weekStartDate, volumePercent, loadDropPercent, suggestsLaterDate]
+              properties:
+                dayCount: {type: integer}
+                weekStartDate: {type: string, format: date}
+                volumePercent: {type: integer}
+                loadDropPercent: {type: integer}
+                suggestsLaterDate: {type: boolean}
+        - type: object
+          required: [code, parameters]
+          properties:
+            code:
+              type: string
+              enum:
+                - volume_down
+                - volume_down_already_reduced
+                - volume_down_no_session_left
+                - volume_down_no_week_left
+                - volume_down_covered_by_detraining
+            parameters:
+              type: object
+              required: [weekStartDate, firstEffort, secondEffort, pairCount, cutPercent, volume, suggestsPause]
+              properties:
+                weekStartDate: {type: string, format: date}
+                firstEffort: {type: integer}
+                secondEffort: {type: integer}
+                pairCount: {type: integer}
+                cutPercent: {type: integer}
+                volume: {$ref: '#/components/schemas/VolumeComparison'}
+                suggestsPause: {type: boolean}
+        - type: object
+          required: [code, parameters]
+          properties:
+            code: {type: string, enum: [readiness_reduced, readiness_emergency, readiness_overridden]}
+            parameters:
+              type: object
+              required: [score, cutPercent, volume]
+              properties:
+                score: {type: integer}
+                cutPercent: {type: integer}
+                volume: {$ref: '#/components/schemas/VolumeComparison'}
+        - type: object
+          required: [code, parameters]
+          properties:
+            code: {type: string, enum: [emergency_routine]}
+            parameters:
+              type: object
+              required: [date, replacesSession]
+              properties:
+                date: {type: string, format: date}
+                replacesSession: {type: boolean}
+        - type: object
+          required: [code, parameters]
+          properties:
+            code: {type: string, enum: [reversed]}
+            parameters:
+              type: object
+              required: [cause]
+              properties:
+                cause: {type: string, enum: [record_edited, record_deleted, plan_changed]}
+    TriggerValues:
+      type: object
+      maxProperties: 40
+      additionalProperties: true
+    TriggerSource:
+      description: A cause is a record that fired the rule. Context is any other record that the result depends on.
+      type: object
+      required: [role, entityType, id, updatedAt, isDeleted, values]
+      properties:
+        role:
+          type: string
+          enum: [cause, context]
+        entityType:
+          type: string
+          maxLength: 64
+        id:
+          type: string
+          format: uuid
+        updatedAt:
+          type: string
+          format: date-time
+        isDeleted:
+          type: boolean
+        values:
+          $ref: '#/components/schemas/TriggerValues'
+    TriggerData:
+      type: object
+      required: [thresholds, facts, sources]
+      properties:
+        thresholds:
+          type: object
+          maxProperties: 20
+          additionalProperties:
+            type: number
+            format: double
+        facts:
+          $ref: '#/components/schemas/TriggerValues'
+        sources:
+          type: array
+          maxItems: 2000
+          items:
+            $ref: '#/components/schemas/TriggerSource'
+        causeDate:
+          type: string
+          format: date
+          description: A phone with an earlier date leaves the entry alone.
+    Adjustment:
+      description: One revision of a log entry, never edited or deleted. The id is the UUIDv5 of all but createdAt.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - type: object
+          required: [goalId, week, rule, scopeKey, scopeDate, revision, rulesetVersion, planChanges, triggerData, explanation, evidenceRef, createdAt]
+          properties:
+            goalId: {type: string, format: uuid}
+            week: {type: integer, minimum: 0, description: The number of the week of scopeDate when the row was written.}
+            rule: {$ref: '#/components/schemas/AdjustmentRule'}
+            scopeKey: {type: string, maxLength: 128}
+            scopeDate: {type: string, format: date}
+            scopeTime: {type: string, format: date-time, description: Orders the entries of one rule and scopeDate.}
+            revision: {type: integer, minimum: 1}
+            rulesetVersion: {type: integer, minimum: 1}
+            planChanges: {type: array, maxItems: 2000, items: {$ref: '#/components/schemas/PlanChange'}}
+            triggerData: {$ref: '#/components/schemas/TriggerData'}
+            explanation: {$ref: '#/components/schemas/AdjustmentExplanation'}
+            evidenceRef: {$ref: '#/components/schemas/EvidenceTopic'}
+            createdAt: {type: string, format: date-time}
     HrvMethod:
       description: HealthKit reports SDNN and Health Connect reports RMSSD. Their values are not comparable.
       type: string
@@ -250,6 +743,409 @@ components:
           required: [ingredientId]
           properties:
             ingredientId: {type: string, maxLength: 64}
+    ExerciseId:
+      type: string
+      minLength: 1
+      maxLength: 64
+    SessionId:
+      description: '`goalId:originalDate`, followed by `:emergency` for an emergency routine that replaces no session.'
+      type: string
+      maxLength: 64
+    GoalType:
+      type: string
+      enum: [race, strength, fat_loss, muscle_gain]
+    RaceDistance:
+      type: string
+      enum: [5k, 10k, half_marathon, marathon]
+    RaceDetails:
+      type: object
+      required: [distance, weeklyMinutes, longestRunMinutes]
+      properties:
+        distance:
+          $ref: '#/components/schemas/RaceDistance'
+        weeklyMinutes:
+          type: integer
+          minimum: 0
+          maximum: 1500
+        longestRunMinutes:
+          type: integer
+          minimum: 0
+          maximum: 600
+        recentResult:
+          type: object
+          required: [distance, seconds]
+          properties:
+            distance:
+              $ref: '#/components/schemas/RaceDistance'
+            seconds:
+              type: integer
+              minimum: 1
+              maximum: 86400
+    GoalSettings:
+      type: object
+      required: [type, targetDate, weekdays, sessionMinutes]
+      properties:
+        type:
+          $ref: '#/components/schemas/GoalType'
+        targetDate:
+          type: string
+          format: date
+        weekdays:
+          description: ISO weekdays, with 1 for Monday. Their count is the training days per week.
+          type: array
+          minItems: 2
+          maxItems: 6
+          items:
+            type: integer
+            minimum: 1
+            maximum: 7
+        sessionMinutes:
+          type: integer
+          minimum: 10
+          maximum: 240
+        race:
+          $ref: '#/components/schemas/RaceDetails'
+    GoalResult:
+      type: object
+      required: [date]
+      properties:
+        date:
+          type: string
+          format: date
+        raceSeconds:
+          type: integer
+          minimum: 1
+          maximum: 86400
+        lifts:
+          type: array
+          maxItems: 10
+          items:
+            type: object
+            required: [exerciseId]
+            properties:
+              exerciseId:
+                $ref: '#/components/schemas/ExerciseId'
+              load:
+                $ref: '#/components/schemas/Weight'
+              reps:
+                type: integer
+                minimum: 0
+                maximum: 200
+        bodyWeight:
+          $ref: '#/components/schemas/Weight'
+        note:
+          type: string
+          maxLength: 500
+    Goal:
+      description: The goal with the latest createdAt is the current one.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - $ref: '#/components/schemas/GoalSettings'
+        - type: object
+          required: [startDate, status, createdAt]
+          properties:
+            startDate: {type: string, format: date}
+            status: {type: string, enum: [active, completed, abandoned]}
+            result: {$ref: '#/components/schemas/GoalResult'}
+            createdAt: {type: string, format: date-time}
+    Athlete:
+      description: The profile values that a baseline was generated from. Rules read these, never the live profile.
+      type: object
+      required: [sex, bodyWeight, experience, equipment, units]
+      properties:
+        sex:
+          $ref: '#/components/schemas/Sex'
+        bodyWeight:
+          $ref: '#/components/schemas/Weight'
+        experience:
+          $ref: '#/components/schemas/Experience'
+        equipment:
+          type: array
+          maxItems: 20
+          items:
+            $ref: '#/components/schemas/Equipment'
+        units:
+          $ref: '#/components/schemas/UnitSystem'
+    PhaseName:
+      type: string
+      enum: [base, build, peak, taper]
+    Phase:
+      type: object
+      required: [name, startWeek, endWeek, volumeFactor]
+      properties:
+        name:
+          $ref: '#/components/schemas/PhaseName'
+        startWeek:
+          type: integer
+          minimum: 0
+        endWeek:
+          type: integer
+          minimum: 0
+        volumeFactor:
+          type: number
+          format: double
+    BaselineWeek:
+      description: Week 0 holds the intro days. Every week but the first starts on a Monday.
+      type: object
+      required: [week, startDate, endDate, phase]
+      properties:
+        week:
+          type: integer
+          minimum: 0
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        phase:
+          $ref: '#/components/schemas/PhaseName'
+        isRecovery:
+          type: boolean
+    SessionTitleCode:
+      type: string
+      enum:
+        - full_body_a
+        - full_body_b
+        - full_body_c
+        - upper_a
+        - upper_b
+        - lower_a
+        - lower_b
+        - push_a
+        - push_b
+        - pull_a
+        - pull_b
+        - legs_a
+        - legs_b
+        - heavy_day
+        - light_day
+        - medium_day
+        - squat_day
+        - bench_day
+        - deadlift_day
+        - cardio
+        - easy_run
+        - long_run
+        - run_walk
+        - interval_run
+        - tempo_run
+        - race_pace_run
+        - race_day
+        - test_day
+        - emergency
+    ExerciseSlot:
+      description: One exercise of a session. An exercise appears at most once in a session.
+      type: object
+      required: [exerciseId, setCount, measure, target, maxTarget, restSeconds]
+      properties:
+        exerciseId:
+          $ref: '#/components/schemas/ExerciseId'
+        setCount:
+          type: integer
+          minimum: 1
+          maximum: 20
+        measure:
+          type: string
+          enum: [reps, seconds]
+        target:
+          type: integer
+          minimum: 1
+          maximum: 3600
+          description: Reps or seconds per set.
+        maxTarget:
+          type: integer
+          minimum: 1
+          maximum: 3600
+          description: The top of the range.
+        restSeconds:
+          type: integer
+          minimum: 0
+          maximum: 600
+        loadPercent:
+          description: The percentage of the working load on a light or medium day. Absent on a heavy day.
+          type: integer
+          minimum: 1
+          maximum: 99
+        isMainLift:
+          type: boolean
+    EnduranceIntervals:
+      type: object
+      required: [warmUpMinutes, repeatCount, workSeconds, recoverySeconds, coolDownMinutes]
+      properties:
+        warmUpMinutes:
+          type: integer
+          minimum: 0
+          maximum: 300
+        repeatCount:
+          type: integer
+          minimum: 1
+          maximum: 100
+        workSeconds:
+          type: integer
+          minimum: 5
+          maximum: 14400
+        recoverySeconds:
+          type: integer
+          minimum: 0
+          maximum: 1800
+          description: Between two repeats.
+        coolDownMinutes:
+          type: integer
+          minimum: 0
+          maximum: 300
+        paceSecondsPerKm:
+          type: integer
+          minimum: 1
+          maximum: 3600
+    EnduranceBlock:
+      description: A run or a cardio bout, which is continuous unless it has intervals. Every kind but cardio is a run.
+      type: object
+      required: [exerciseId, kind, minutes]
+      properties:
+        exerciseId:
+          $ref: '#/components/schemas/ExerciseId'
+        kind:
+          type: string
+          enum: [easy, long, run_walk, intervals, tempo, race_pace, cardio]
+        minutes:
+          type: integer
+          minimum: 1
+          maximum: 600
+          description: 'The total, intervals included.'
+        paceSecondsPerKm:
+          type: integer
+          minimum: 1
+          maximum: 3600
+          description: The pace outside the repeats.
+        intervals:
+          $ref: '#/components/schemas/EnduranceIntervals'
+    GoalEvent:
+      description: The race or strength test on the target date. No rule alters it.
+      type: object
+      required: [exerciseIds]
+      properties:
+        exerciseIds:
+          type: array
+          minItems: 1
+          maxItems: 10
+          items:
+            $ref: '#/components/schemas/ExerciseId'
+        raceDistance:
+          $ref: '#/components/schemas/RaceDistance'
+        paceSecondsPerKm:
+          type: integer
+          minimum: 1
+          maximum: 3600
+    SessionContent:
+      description: The endurance block comes before the exercises. An event has neither.
+      type: object
+      required: [titleCode, exercises]
+      properties:
+        titleCode:
+          $ref: '#/components/schemas/SessionTitleCode'
+        exercises:
+          type: array
+          maxItems: 20
+          items:
+            $ref: '#/components/schemas/ExerciseSlot'
+        endurance:
+          $ref: '#/components/schemas/EnduranceBlock'
+        event:
+          $ref: '#/components/schemas/GoalEvent'
+    BaselineSession:
+      allOf:
+        - $ref: '#/components/schemas/SessionContent'
+        - type: object
+          required: [date]
+          properties:
+            date: {type: string, format: date}
+    WorkingLoad:
+      description: An exercise's heavy-day level. A bodyweight exercise has no load and no step.
+      type: object
+      required: [baseTarget, targetIncrease]
+      properties:
+        load:
+          $ref: '#/components/schemas/Weight'
+        step:
+          type: number
+          format: double
+          minimum: 0
+          description: "The smallest change, in the load's unit."
+        baseTarget:
+          type: integer
+          minimum: 1
+          maximum: 3600
+          description: The slot target that the load is for.
+        targetIncrease:
+          type: integer
+          minimum: 0
+          maximum: 3600
+          description: Reps or seconds earned on top.
+        isEstimate:
+          type: boolean
+    StartingLoad:
+      type: object
+      required: [exerciseId, workingLoad]
+      properties:
+        exerciseId:
+          $ref: '#/components/schemas/ExerciseId'
+        workingLoad:
+          $ref: '#/components/schemas/WorkingLoad'
+    PlanNoticeCode:
+      type: string
+      enum:
+        - time_limits_volume
+        - novice_extra_days_cardio
+        - race_timeline_tight
+        - race_days_few
+        - long_run_exceeds_session
+        - long_run_below_target
+    PlanContent:
+      description: The output of plan generation.
+      type: object
+      required: [phases, weeks, sessions, startingLoads, notices]
+      properties:
+        phases:
+          type: array
+          maxItems: 4
+          items:
+            $ref: '#/components/schemas/Phase'
+        weeks:
+          type: array
+          maxItems: 160
+          items:
+            $ref: '#/components/schemas/BaselineWeek'
+        sessions:
+          description: In date order, at most one per date.
+          type: array
+          maxItems: 1000
+          items:
+            $ref: '#/components/schemas/BaselineSession'
+        startingLoads:
+          type: array
+          maxItems: 500
+          items:
+            $ref: '#/components/schemas/StartingLoad'
+        notices:
+          type: array
+          maxItems: 20
+          items:
+            $ref: '#/components/schemas/PlanNoticeCode'
+    PlanBaseline:
+      description: A whole plan before any adjustment. It is never edited; a goal edit appends another.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - $ref: '#/components/schemas/PlanContent'
+        - type: object
+          required: [goalId, effectiveDate, goalSettings, athlete, createdAt]
+          properties:
+            goalId: {type: string, format: uuid}
+            previousBaselineId: {type: string, format: uuid, description: Absent on a goal's first baseline.}
+            effectiveDate: {type: string, format: date}
+            goalSettings: {$ref: '#/components/schemas/GoalSettings'}
+            athlete: {$ref: '#/components/schemas/Athlete'}
+            createdAt: {type: string, format: date-time}
     Sex:
       type: string
       enum: [female, male]
@@ -375,3 +1271,178 @@ components:
           properties:
             code: {type: string, minLength: 1, maxLength: 40}
             earnedAt: {type: string, format: date-time}
+    CheckInRating:
+      type: integer
+      minimum: 1
+      maximum: 10
+    BodyAreaList:
+      type: array
+      maxItems: 8
+      items:
+        $ref: '#/components/schemas/BodyArea'
+    SessionRecordFields:
+      type: object
+      required: [goalId, sessionId, date]
+      properties:
+        goalId:
+          type: string
+          format: uuid
+        sessionId:
+          $ref: '#/components/schemas/SessionId'
+        date:
+          type: string
+          format: date
+    LoadReason:
+      type: string
+      enum:
+        - raised # Every set hit its target.
+        - target_raised # Every set hit its target, and reps or seconds rise instead of the load.
+        - harder_variation # A bodyweight exercise is at the top of its range.
+        - held_at_maximum # The load is the largest that the input field accepts.
+        - held_near_miss # A set was short by one rep.
+        - held_miss # A set was short by two reps or more.
+        - held_incomplete # Sets were left undone.
+        - held_pain # The exercise stresses an area that hurt.
+        - dropped # Every set missed its target.
+        - weekly_progress
+        - detraining
+    PrescribedExercise:
+      description: A slot with its load resolved. Its target includes the earned reps or seconds.
+      allOf:
+        - $ref: '#/components/schemas/ExerciseSlot'
+        - type: object
+          required: [slotId, baseTarget]
+          properties:
+            slotId: {$ref: '#/components/schemas/ExerciseId'} # The baseline's exercise, which a swap keeps.
+            baseTarget: {type: integer, minimum: 1, maximum: 3600}
+            load: {$ref: '#/components/schemas/Weight'}
+            workingLoad: {$ref: '#/components/schemas/WorkingLoad'}
+            loadCause:
+              description: The entry that set the working load. Absent for a starting load.
+              type: object
+              required: [adjustmentId, reason]
+              properties:
+                adjustmentId: {type: string, format: uuid}
+                reason: {$ref: '#/components/schemas/LoadReason'}
+                previousLoad: {$ref: '#/components/schemas/Weight'}
+    Prescription:
+      type: object
+      required: [titleCode, exercises]
+      properties:
+        titleCode:
+          $ref: '#/components/schemas/SessionTitleCode'
+        exercises:
+          type: array
+          maxItems: 20
+          items:
+            $ref: '#/components/schemas/PrescribedExercise'
+        endurance:
+          $ref: '#/components/schemas/EnduranceBlock'
+        event:
+          $ref: '#/components/schemas/GoalEvent'
+    SessionLog:
+      description: A started session, dated the day it started. The id is the UUIDv5 of the session id.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - $ref: '#/components/schemas/SessionRecordFields'
+        - type: object
+          required: [plannedDate, prescription, startedAt]
+          properties:
+            plannedDate: {type: string, format: date}
+            prescription: {$ref: '#/components/schemas/Prescription'}
+            startedAt: {type: string, format: date-time}
+            finishedAt: {type: string, format: date-time}
+    LoggedSet:
+      description: One set, run or cardio bout. The id is the UUIDv5 of sessionId, exerciseId, isWarmUp and setIndex.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - $ref: '#/components/schemas/SessionRecordFields'
+        - type: object
+          required: [exerciseId, setIndex, isWarmUp, isSkipped]
+          properties:
+            exerciseId: {$ref: '#/components/schemas/ExerciseId'}
+            setIndex:
+              description: From 0. A working set at or past the prescribed setCount was added by the user.
+              type: integer
+              minimum: 0
+              maximum: 49
+            isWarmUp: {type: boolean}
+            isSkipped: {type: boolean}
+            reps: {type: integer, minimum: 0, maximum: 200}
+            load: {$ref: '#/components/schemas/Weight'}
+            durationSeconds: {type: integer, minimum: 0, maximum: 86400}
+            distanceMeters: {type: number, format: double, minimum: 0, maximum: 500000}
+    CheckIn:
+      description: The ratings of a session, with that session's date. The id is the UUIDv5 of the session id.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - $ref: '#/components/schemas/SessionRecordFields'
+        - type: object
+          required: [effort, pain, painAreas, energy, sleep, createdAt]
+          properties:
+            effort: {$ref: '#/components/schemas/CheckInRating'}
+            pain: {$ref: '#/components/schemas/CheckInRating'}
+            painAreas: {$ref: '#/components/schemas/BodyAreaList'}
+            energy: {$ref: '#/components/schemas/CheckInRating'}
+            sleep: {$ref: '#/components/schemas/CheckInRating'}
+            createdAt: {type: string, format: date-time}
+    PainReport:
+      description: Pain outside a session. The id is the UUIDv5 of the goal id, the date and the areas.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - type: object
+          required: [goalId, date, pain, painAreas, createdAt]
+          properties:
+            goalId: {type: string, format: uuid}
+            date: {type: string, format: date}
+            pain: {$ref: '#/components/schemas/CheckInRating'}
+            painAreas: {$ref: '#/components/schemas/BodyAreaList'}
+            createdAt: {type: string, format: date-time}
+    SwapScope:
+      type: string
+      enum: [session, from_now_on]
+    ExerciseSwap:
+      description: A manual swap, with the date of the session that it was made in.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - $ref: '#/components/schemas/SessionRecordFields'
+        - type: object
+          required: [exerciseId, replacementId, scope, createdAt]
+          properties:
+            exerciseId: {$ref: '#/components/schemas/ExerciseId'}
+            replacementId: {$ref: '#/components/schemas/ExerciseId'}
+            scope: {$ref: '#/components/schemas/SwapScope'}
+            createdAt: {type: string, format: date-time}
+    ScheduleChange:
+      description: A session's new date, or its skip. The id is the UUIDv5 of the session id.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - $ref: '#/components/schemas/SessionRecordFields'
+        - type: object
+          required: [action]
+          properties:
+            action: {type: string, enum: [move, start_early, skip]}
+    PauseReason:
+      type: string
+      enum: [illness, travel, other]
+    Pause:
+      description: Rest from date through endDate. The id is the UUIDv5 of the goal id and the date.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - type: object
+          required: [goalId, date, endDate, reason]
+          properties:
+            goalId: {type: string, format: uuid}
+            date: {type: string, format: date}
+            endDate: {type: string, format: date}
+            reason: {$ref: '#/components/schemas/PauseReason'}
+    RoutineChoice:
+      description: The user's choice between the emergency routine and the planned session, valid on its date.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - $ref: '#/components/schemas/SessionRecordFields'
+        - type: object
+          required: [choice]
+          properties:
+            choice: {type: string, enum: [emergency, keep_planned]}
+            minutes: {type: integer, minimum: 10, maximum: 20}

@@ -1,0 +1,24 @@
+import type { Weight } from '@/api/schema.gen';
+
+import { clamp } from '../collections';
+import type { WeightUnit } from '../units';
+
+/** The largest load that the input field accepts, and so the largest suggestion. */
+export const MAX_LOAD: Readonly<Record<WeightUnit, number>> = { kg: 500, lb: 1100 };
+
+const EPLEY_DIVISOR = 30;
+
+/**
+ * Returns `load × numerator / denominator` at the nearest multiple of `step`, from one step to `MAX_LOAD`.
+ * It works in integer thousandths, because in floating point 50 × 1.025 rounds to 51 instead of 51.5.
+ */
+export function scaleLoad(load: Weight, numerator: number, denominator: number, step: number): Weight {
+  const stepCount = Math.round((Math.round(load.value * 1000) * numerator) / (Math.round(step * 1000) * denominator));
+  return { value: clamp(stepCount * step, step, MAX_LOAD[load.unit]), unit: load.unit };
+}
+
+/** Converts a load for `fromReps` into the equivalent load for `toReps` by Epley's formula. */
+export function convertLoadForReps(load: Weight, fromReps: number, toReps: number, step: number): Weight {
+  if (fromReps === toReps) return load;
+  return scaleLoad(load, EPLEY_DIVISOR + fromReps, EPLEY_DIVISOR + toReps, step);
+}
