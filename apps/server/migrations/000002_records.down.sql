@@ -1,0 +1,2 @@
+DROP TABLE records;
+ALTER TABLE users DROP COLUMN last_sequence;
