@@ -11,6 +11,7 @@ import (
 	"cumbre.app/server/internal/auth"
 	"cumbre.app/server/internal/config"
 	"cumbre.app/server/internal/contract"
+	"cumbre.app/server/internal/datasync"
 	"cumbre.app/server/internal/digest"
 	"cumbre.app/server/internal/httpapi"
 	"cumbre.app/server/internal/media"
@@ -29,6 +30,7 @@ type App struct {
 	// Handler serves every route. An entry point may wrap it before it calls Serve.
 	Handler http.Handler
 
+	syncHub *datasync.Hub
 	// purgeJobs run every few minutes, on every replica.
 	purgeJobs []func(context.Context) error
 }
@@ -52,10 +54,13 @@ func New(cfg config.Config, dependencies Dependencies) (*App, error) {
 			Name: "sign_in_per_address", Limit: cfg.SignInLimitPerAddress, Window: time.Hour,
 		},
 
-		Auth: &auth.Service{Pool: pool, Key: key, Mailer: dependencies.Mailer, Limiter: limiter, Media: mediaStore, Now: now},
+		Auth:    &auth.Service{Pool: pool, Key: key, Mailer: dependencies.Mailer, Limiter: limiter, Media: mediaStore, Now: now},
+		Sync:    datasync.NewService(pool, document),
+		SyncHub: datasync.NewHub(pool.Config().ConnConfig),
 	}
 	return &App{
 		Handler:   handlers.NewRouter(document),
+		syncHub:   handlers.SyncHub,
 		purgeJobs: []func(context.Context) error{handlers.Auth.PurgeExpired, limiter.PurgeExpired},
 	}, nil
 }

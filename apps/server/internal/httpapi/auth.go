@@ -56,6 +56,8 @@ func (h *Handlers) DeleteAccount(ctx context.Context, _ api.DeleteAccountRequest
 	if err := h.Auth.DeleteAccount(ctx, getUserID(ctx)); err != nil {
 		return nil, err
 	}
+	// Their next pull gets account_deleted, and they wipe themselves.
+	h.Sync.NotifyOtherSessions(ctx, getCaller(ctx).identity)
 	return api.DeleteAccount204Response{}, nil
 }
 

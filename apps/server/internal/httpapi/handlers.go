@@ -10,6 +10,7 @@ import (
 
 	"cumbre.app/server/internal/api"
 	"cumbre.app/server/internal/auth"
+	"cumbre.app/server/internal/datasync"
 	"cumbre.app/server/internal/problem"
 	"cumbre.app/server/internal/ratelimit"
 )
@@ -21,7 +22,9 @@ type Handlers struct {
 	TrustedProxies       []netip.Prefix
 	SignInRulePerAddress ratelimit.Rule
 
-	Auth *auth.Service
+	Auth    *auth.Service
+	Sync    *datasync.Service
+	SyncHub *datasync.Hub
 }
 
 // NewRouter returns the handler of every route.
@@ -34,6 +37,7 @@ func (h *Handlers) NewRouter(document *openapi3.T) http.Handler {
 	})
 
 	guard := h.newOperationGuard(document)
+	mux.Handle("GET /sync/events", guard(http.HandlerFunc(h.streamSyncEvents)))
 	strictHandler := api.NewStrictHandlerWithOptions(h, nil, api.StrictHTTPServerOptions{
 		RequestErrorHandlerFunc:  writeRequestError,
 		ResponseErrorHandlerFunc: writeError,
