@@ -5,7 +5,7 @@ info:
   version: 1.0.0
 security:
   - bearerAuth: []
-paths: {/auth/code: {post: {operationId: requestCode, summary: 'Emails a 6-digit sign-in code, which replaces any earlier one.', description: 'Problem codes: invalid_request, rate_limited, unavailable.', security: [], requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/CodeRequest'}}}}, responses: {'204': {description: The code was sent.}, default: {$ref: '#/components/responses/Problem'}}}}, /auth/verify: {post: {operationId: verifyCode, summary: 'Exchanges a sign-in code for tokens, and creates the account on first use.', description: 'Problem codes: invalid_request, invalid_code, expired_code, too_many_attempts, rate_limited.', security: [], requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/VerifyRequest'}}}}, responses: {'200': {description: The new session's tokens., content: {application/json: {schema: {$ref: '#/components/schemas/AuthTokens'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /auth/refresh: {post: {operationId: refreshTokens, summary: Rotates a refresh token. A repeated request returns the same new refresh token., description: 'Problem codes: invalid_token, account_deleted.', security: [], requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RefreshRequest'}}}}, responses: {'200': {description: The session's next tokens., content: {application/json: {schema: {$ref: '#/components/schemas/AuthTokens'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /auth/sign-out: {post: {operationId: signOut, summary: 'Revokes the session of a refresh token, and its access tokens.', description: 'Problem codes: invalid_token.', security: [], requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RefreshRequest'}}}}, responses: {'204': {description: The session no longer exists.}, default: {$ref: '#/components/responses/Problem'}}}}, /me: {delete: {operationId: deleteAccount, summary: Deletes every row and file of the user., description: 'A repeated request gets account_deleted, which also means success.', responses: {'204': {description: The account was deleted.}, default: {$ref: '#/components/responses/Problem'}}}}, /sync/push: {post: {operationId: pushChanges, summary: Stores each row that is newer than the server's version. Repeating a push changes nothing., description: 'Rows are validated one by one, so an invalid row does not hold back the others.', x-body-limit: 4194304, x-validated-by-handler: true, requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/PushRequest'}}}}, responses: {'200': {description: 'Every row that is not listed as rejected is durable, or lost to a newer version.', content: {application/json: {schema: {$ref: '#/components/schemas/PushResult'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /sync/pull: {get: {operationId: pullChanges, summary: 'Returns one page of the rows stored after a cursor, tombstones included.', parameters: [{name: since, in: query, description: 'The cursor of the previous page. Without it, the pull starts at the beginning.', allowEmptyValue: true, schema: {type: string, maxLength: 32}}, {name: limit, in: query, description: The most rows in the page; 500 if absent. A page also ends once it holds 4 MiB., schema: {type: integer, minimum: 1, maximum: 2000}}], responses: {'200': {description: 'One page, oldest change first.', content: {application/json: {schema: {$ref: '#/components/schemas/PullPage'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /sync/events: {get: {operationId: streamSyncEvents, summary: Server-Sent Events that tell a phone to pull., description: "A \"changed\" event is sent on connecting, after another session's push and after the account's deletion. A \"heartbeat\" event is sent every 25 seconds. The server closes the stream after 15 minutes.", responses: {'200': {description: The event stream., content: {text/event-stream: {schema: {type: string}}}}, default: {$ref: '#/components/responses/Problem'}}}}}
+paths: {/auth/code: {post: {operationId: requestCode, summary: 'Emails a 6-digit sign-in code, which replaces any earlier one.', description: 'Problem codes: invalid_request, rate_limited, unavailable.', security: [], requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/CodeRequest'}}}}, responses: {'204': {description: The code was sent.}, default: {$ref: '#/components/responses/Problem'}}}}, /auth/verify: {post: {operationId: verifyCode, summary: 'Exchanges a sign-in code for tokens, and creates the account on first use.', description: 'Problem codes: invalid_request, invalid_code, expired_code, too_many_attempts, rate_limited.', security: [], requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/VerifyRequest'}}}}, responses: {'200': {description: The new session's tokens., content: {application/json: {schema: {$ref: '#/components/schemas/AuthTokens'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /auth/refresh: {post: {operationId: refreshTokens, summary: Rotates a refresh token. A repeated request returns the same new refresh token., description: 'Problem codes: invalid_token, account_deleted.', security: [], requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RefreshRequest'}}}}, responses: {'200': {description: The session's next tokens., content: {application/json: {schema: {$ref: '#/components/schemas/AuthTokens'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /auth/sign-out: {post: {operationId: signOut, summary: 'Revokes the session of a refresh token, and its access tokens.', description: 'Problem codes: invalid_token.', security: [], requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RefreshRequest'}}}}, responses: {'204': {description: The session no longer exists.}, default: {$ref: '#/components/responses/Problem'}}}}, /me: {delete: {operationId: deleteAccount, summary: Deletes every row and file of the user., description: 'A repeated request gets account_deleted, which also means success.', responses: {'204': {description: The account was deleted.}, default: {$ref: '#/components/responses/Problem'}}}}, '/products/{barcode}': {parameters: [{name: barcode, in: path, required: true, description: 'An EAN-13, EAN-8, UPC-A or UPC-E code with a valid check digit.', schema: {type: string, maxLength: 32}}], get: {operationId: getProduct, summary: 'Returns a product from the shared table and the Open Food Facts table, or `not_found`.', responses: {'200': {description: 'The product. If both tables have it, it lists the allergens of both.', content: {application/json: {schema: {$ref: '#/components/schemas/Product'}}}}, default: {$ref: '#/components/responses/Problem'}}}, put: {operationId: putProduct, summary: 'Adds a label to the shared table, without a contributor id.', description: "The first name and nutrition values stay. A later write can add an allergen, a trace or an unsuitable diet, and never removes one. More than 900 kcal, or more than 100 g of macronutrients, per 100 g is `invalid_request`.", requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/ProductLabel'}}}}, responses: {'200': {description: The product as GET now returns it., content: {application/json: {schema: {$ref: '#/components/schemas/Product'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /scan/photo: {post: {operationId: recognizePhoto, summary: 'Recognises the dish in a JPEG of at most 4 MiB and 4,096 pixels a side.', description: "Another format, a damaged file or larger dimensions is `invalid_image`. A server without the model answers `recognition_unavailable`. The cropped photo is stored without metadata for 24 hours.", x-body-limit: 4194304, requestBody: {required: true, content: {image/jpeg: {schema: {type: string, format: binary}}}}, responses: {'200': {description: 'Up to 3 candidates, the most likely first.', content: {application/json: {schema: {$ref: '#/components/schemas/PhotoRecognition'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /sync/push: {post: {operationId: pushChanges, summary: Stores each row that is newer than the server's version. Repeating a push changes nothing., description: 'Rows are validated one by one, so an invalid row does not hold back the others.', x-body-limit: 4194304, x-validated-by-handler: true, requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/PushRequest'}}}}, responses: {'200': {description: 'Every row that is not listed as rejected is durable, or lost to a newer version.', content: {application/json: {schema: {$ref: '#/components/schemas/PushResult'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /sync/pull: {get: {operationId: pullChanges, summary: 'Returns one page of the rows stored after a cursor, tombstones included.', parameters: [{name: since, in: query, description: 'The cursor of the previous page. Without it, the pull starts at the beginning.', allowEmptyValue: true, schema: {type: string, maxLength: 32}}, {name: limit, in: query, description: The most rows in the page; 500 if absent. A page also ends once it holds 4 MiB., schema: {type: integer, minimum: 1, maximum: 2000}}], responses: {'200': {description: 'One page, oldest change first.', content: {application/json: {schema: {$ref: '#/components/schemas/PullPage'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /sync/events: {get: {operationId: streamSyncEvents, summary: Server-Sent Events that tell a phone to pull., description: "A \"changed\" event is sent on connecting, after another session's push and after the account's deletion. A \"heartbeat\" event is sent every 25 seconds. The server closes the stream after 15 minutes.", responses: {'200': {description: The event stream., content: {text/event-stream: {schema: {type: string}}}}, default: {$ref: '#/components/responses/Problem'}}}}}
 components:
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
@@ -61,6 +61,8 @@ components:
           $ref: '#/components/schemas/Goal'
         planBaseline:
           $ref: '#/components/schemas/PlanBaseline'
+        userProduct:
+          $ref: '#/components/schemas/UserProduct'
         setting:
           $ref: '#/components/schemas/Setting'
         allergy:
@@ -73,6 +75,8 @@ components:
           $ref: '#/components/schemas/HabitCompletion'
         badge:
           $ref: '#/components/schemas/Badge'
+        scanResult:
+          $ref: '#/components/schemas/ScanResult'
         sessionLog:
           $ref: '#/components/schemas/SessionLog'
         loggedSet:
@@ -1188,6 +1192,96 @@ components:
             goalSettings: {$ref: '#/components/schemas/GoalSettings'}
             athlete: {$ref: '#/components/schemas/Athlete'}
             createdAt: {type: string, format: date-time}
+    AllergenList:
+      type: array
+      maxItems: 14
+      items:
+        $ref: '#/components/schemas/Allergen'
+    DietTypeList:
+      type: array
+      maxItems: 4
+      items:
+        $ref: '#/components/schemas/DietType'
+    FoodComposition:
+      description: What is known about a food's allergens and diets. Absent data means unknown, not safe.
+      type: object
+      required: [allergens]
+      properties:
+        allergens:
+          $ref: '#/components/schemas/AllergenList'
+        traces:
+          $ref: '#/components/schemas/AllergenList'
+        hasAllergenData:
+          type: boolean
+          description: Whether `allergens` is the label's complete declaration.
+        ingredientsText:
+          type: string
+          maxLength: 10000
+        allergensText:
+          type: string
+          maxLength: 10000
+          description: Declared allergens that have no code.
+        tracesText:
+          type: string
+          maxLength: 10000
+          description: Declared traces that have no code.
+        suitableDiets:
+          $ref: '#/components/schemas/DietTypeList'
+        unsuitableDiets:
+          $ref: '#/components/schemas/DietTypeList'
+    ProductLabel:
+      description: The values that a user copied from a package.
+      type: object
+      required: [name, per100, allergens]
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 200
+        per100:
+          $ref: '#/components/schemas/Macros'
+        servingG:
+          type: number
+          format: double
+          minimum: 0.1
+          maximum: 5000
+        allergens:
+          $ref: '#/components/schemas/AllergenList'
+        traces:
+          $ref: '#/components/schemas/AllergenList'
+        hasAllergenData:
+          type: boolean
+        suitableDiets:
+          $ref: '#/components/schemas/DietTypeList'
+        unsuitableDiets:
+          $ref: '#/components/schemas/DietTypeList'
+    ProductSource:
+      description: Data with the source `open_food_facts` is under the ODbL and must be shown with its attribution.
+      type: string
+      enum: [user, shared, open_food_facts]
+    Product:
+      description: An imported product can have an empty name, and no `per100`. For liquids, read g as mL.
+      allOf:
+        - $ref: '#/components/schemas/FoodComposition'
+        - type: object
+          required: [barcode, name, source]
+          properties:
+            barcode: {type: string, maxLength: 13}
+            name: {type: string, maxLength: 200}
+            brand: {type: string, maxLength: 200}
+            per100: {$ref: '#/components/schemas/Macros'}
+            servingG: {type: number, format: double, minimum: 0.1, maximum: 5000}
+            packageG: {type: number, format: double, minimum: 0.1, maximum: 100000}
+            source: {$ref: '#/components/schemas/ProductSource'}
+    UserProduct:
+      description: A label that this user entered or corrected. The id is the UUIDv5 of the barcode.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - type: object
+          required: [barcode, label]
+          properties:
+            barcode: {type: string, maxLength: 13}
+            label: {$ref: '#/components/schemas/ProductLabel'}
     Sex:
       type: string
       enum: [female, male]
@@ -1313,6 +1407,98 @@ components:
           properties:
             code: {type: string, minLength: 1, maxLength: 40}
             earnedAt: {type: string, format: date-time}
+    PhotoRecognition:
+      type: object
+      required: [candidates]
+      properties:
+        candidates:
+          type: array
+          maxItems: 3
+          items:
+            $ref: '#/components/schemas/DishCandidate'
+    DishCandidate:
+      type: object
+      required: [label, labelEs, confidence, kcalPerServing, servingG, per100, allergens, strictestDiet]
+      properties:
+        label:
+          type: string
+          description: The English name.
+        labelEs:
+          type: string
+          description: The Spanish name.
+        confidence:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 1
+        kcalPerServing:
+          type: number
+          format: double
+        servingG:
+          type: number
+          format: double
+        per100:
+          $ref: '#/components/schemas/Macros'
+        allergens:
+          $ref: '#/components/schemas/AllergenList'
+        strictestDiet:
+          $ref: '#/components/schemas/DietType'
+    Verdict:
+      type: string
+      enum: [good, okay, avoid]
+    VerdictReasonCode:
+      type: string
+      enum:
+        - contains_allergen
+        - ingredients_name_allergen
+        - may_contain_allergen
+        - usually_contains_allergen
+        - diet_conflict
+        - usual_diet_conflict
+        - allergens_unknown
+        - allergens_unverified
+        - diet_unknown
+        - diet_unverified
+        - nutrition_unknown
+        - no_energy_remaining
+        - high_energy_share
+        - low_protein
+        - no_declared_allergen
+        - suits_diet
+        - fits_remaining_energy
+        - no_energy
+    VerdictReason:
+      description: A code with its parameters, worded on the phone.
+      type: object
+      required: [code]
+      properties:
+        code:
+          $ref: '#/components/schemas/VerdictReasonCode'
+        allergen:
+          $ref: '#/components/schemas/Allergen'
+        dietType:
+          $ref: '#/components/schemas/DietType'
+        percent:
+          type: integer
+          minimum: 0
+    ScanResult:
+      description: >-
+        One scan. `macros`, `verdict` and `reasons` are for `grams`, as of the scan or of logging it as eaten. A barcode scan has `product`, and a photo scan has `dish`.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - type: object
+          required: [date, createdAt, mode, label, grams, verdict, reasons]
+          properties:
+            date: {type: string, format: date}
+            createdAt: {type: string, format: date-time}
+            mode: {type: string, enum: [photo, barcode]}
+            label: {type: string, maxLength: 200}
+            product: {$ref: '#/components/schemas/Product'}
+            dish: {$ref: '#/components/schemas/DishCandidate'}
+            grams: {type: number, format: double, minimum: 0, maximum: 10000}
+            macros: {$ref: '#/components/schemas/Macros'}
+            verdict: {$ref: '#/components/schemas/Verdict'}
+            reasons: {type: array, maxItems: 32, items: {$ref: '#/components/schemas/VerdictReason'}}
     SyncChange:
       type: object
       required: [entityType, record]

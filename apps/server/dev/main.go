@@ -59,6 +59,9 @@ func runServer(ctx context.Context) error {
 		return err
 	}
 	defer pool.Close()
+	if err := seedProducts(ctx, pool); err != nil {
+		return err
+	}
 
 	codeInbox := &inbox{}
 	application, err := app.New(cfg, app.Dependencies{Pool: pool, Mailer: codeInbox, Now: time.Now})

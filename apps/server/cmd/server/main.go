@@ -15,7 +15,8 @@ import (
 )
 
 var commands = map[string]func(ctx context.Context, args []string) error{
-	"serve": runServe,
+	"serve":           runServe,
+	"import-products": runImportProducts,
 }
 
 func main() {

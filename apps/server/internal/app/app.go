@@ -3,6 +3,7 @@ package app
 
 import (
 	"context"
+	"fmt"
 	"net/http"
 	"time"
 
@@ -15,6 +16,8 @@ import (
 	"cumbre.app/server/internal/digest"
 	"cumbre.app/server/internal/httpapi"
 	"cumbre.app/server/internal/media"
+	"cumbre.app/server/internal/photo"
+	"cumbre.app/server/internal/product"
 	"cumbre.app/server/internal/ratelimit"
 )
 
@@ -45,6 +48,12 @@ func New(cfg config.Config, dependencies Dependencies) (*App, error) {
 	key := digest.Key(cfg.AuthSecret)
 	limiter := &ratelimit.Limiter{Pool: pool, Key: key, Now: now}
 	mediaStore := media.Store{Directory: cfg.MediaDirectory}
+	photos := &photo.Service{Pool: pool, Media: mediaStore, Now: now}
+	if cfg.FoodModelPath != "" {
+		if err := photos.LoadModel(cfg.FoodModelPath); err != nil {
+			return nil, fmt.Errorf("load FOOD_MODEL_PATH: %w", err)
+		}
+	}
 
 	handlers := &httpapi.Handlers{
 		Pool:           pool,
@@ -54,13 +63,15 @@ func New(cfg config.Config, dependencies Dependencies) (*App, error) {
 			Name: "sign_in_per_address", Limit: cfg.SignInLimitPerAddress, Window: time.Hour,
 		},
 
-		Auth:    &auth.Service{Pool: pool, Key: key, Mailer: dependencies.Mailer, Limiter: limiter, Media: mediaStore, Now: now},
-		Sync:    datasync.NewService(pool, document),
-		SyncHub: datasync.NewHub(pool.Config().ConnConfig),
+		Auth:     &auth.Service{Pool: pool, Key: key, Mailer: dependencies.Mailer, Limiter: limiter, Media: mediaStore, Now: now},
+		Sync:     datasync.NewService(pool, document),
+		SyncHub:  datasync.NewHub(pool.Config().ConnConfig),
+		Products: &product.Store{Pool: pool},
+		Photos:   photos,
 	}
 	return &App{
 		Handler:   handlers.NewRouter(document),
 		syncHub:   handlers.SyncHub,
-		purgeJobs: []func(context.Context) error{handlers.Auth.PurgeExpired, limiter.PurgeExpired},
+		purgeJobs: []func(context.Context) error{handlers.Auth.PurgeExpired, limiter.PurgeExpired, photos.PurgeExpired},
 	}, nil
 }

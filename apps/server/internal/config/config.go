@@ -19,6 +19,8 @@ type Config struct {
 	// SignInLimitPerAddress is the number of sign-in requests that one client address may make per hour.
 	SignInLimitPerAddress int    `env:"SIGN_IN_LIMIT_PER_ADDRESS" envDefault:"120"`
 	MediaDirectory        string `env:"MEDIA_DIRECTORY,required,notEmpty"`
+	// FoodModelPath is optional. Without it, the server recognises no photos.
+	FoodModelPath string `env:"FOOD_MODEL_PATH"`
 }
 
 // Parse reads a Config from environment. It fails on a missing or unsafe value, and names the variable.

@@ -11,7 +11,9 @@ import (
 	"cumbre.app/server/internal/api"
 	"cumbre.app/server/internal/auth"
 	"cumbre.app/server/internal/datasync"
+	"cumbre.app/server/internal/photo"
 	"cumbre.app/server/internal/problem"
+	"cumbre.app/server/internal/product"
 	"cumbre.app/server/internal/ratelimit"
 )
 
@@ -22,9 +24,11 @@ type Handlers struct {
 	TrustedProxies       []netip.Prefix
 	SignInRulePerAddress ratelimit.Rule
 
-	Auth    *auth.Service
-	Sync    *datasync.Service
-	SyncHub *datasync.Hub
+	Auth     *auth.Service
+	Sync     *datasync.Service
+	SyncHub  *datasync.Hub
+	Products *product.Store
+	Photos   *photo.Service
 }
 
 // NewRouter returns the handler of every route.

@@ -27,6 +27,9 @@ const (
 	RateLimited          Code = "rate_limited"
 	Internal             Code = "internal"
 	Unavailable          Code = "unavailable"
+
+	// RecognitionUnavailable means that the server has no model, so a retry does not help.
+	RecognitionUnavailable Code = "recognition_unavailable"
 )
 
 var statusByCode = map[Code]int{
@@ -44,6 +47,8 @@ var statusByCode = map[Code]int{
 	RateLimited:          http.StatusTooManyRequests,
 	Internal:             http.StatusInternalServerError,
 	Unavailable:          http.StatusServiceUnavailable,
+
+	RecognitionUnavailable: http.StatusServiceUnavailable,
 }
 
 // Status returns the HTTP status of c.

@@ -1,0 +1,2 @@
+DROP TABLE open_food_facts_products;
+DROP TABLE shared_products;
