@@ -817,6 +817,10 @@ components:
           type: integer
           minimum: 0
           maximum: 600
+        reportedDate:
+          description: When a goal edit stated the two values above. Absent if they date from the plan's start.
+          type: string
+          format: date
         recentResult:
           type: object
           required: [distance, seconds]

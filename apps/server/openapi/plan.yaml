@@ -18,6 +18,10 @@ components:
         distance: { $ref: '#/components/schemas/RaceDistance' }
         weeklyMinutes: { type: integer, minimum: 0, maximum: 1500 }
         longestRunMinutes: { type: integer, minimum: 0, maximum: 600 }
+        reportedDate:
+          description: When a goal edit stated the two values above. Absent if they date from the plan's start.
+          type: string
+          format: date
         recentResult:
           type: object
           required: [distance, seconds]

@@ -177,6 +177,7 @@ export const ARM_EXERCISES: readonly Exercise[] = [
     suitedExperience: ['novice', 'intermediate', 'advanced'],
     isUnilateral: false,
     firstLoadPercent: 0,
+    maxTargetReps: 10,
   },
   {
     id: 'diamond_push_up',

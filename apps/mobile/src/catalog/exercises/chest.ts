@@ -396,6 +396,7 @@ export const CHEST_EXERCISES: readonly Exercise[] = [
     suitedExperience: ['intermediate', 'advanced'],
     isUnilateral: false,
     firstLoadPercent: 0,
+    maxTargetReps: 10,
     harderVariationId: 'decline_push_up',
   },
   {
@@ -477,6 +478,7 @@ export const CHEST_EXERCISES: readonly Exercise[] = [
     suitedExperience: ['advanced'],
     isUnilateral: false,
     firstLoadPercent: 0,
+    maxTargetReps: 12,
   },
   {
     id: 'incline_push_up',
@@ -495,8 +497,8 @@ export const CHEST_EXERCISES: readonly Exercise[] = [
       'push_up',
       'band_chest_press',
       'knee_push_up',
-      'wall_push_up',
       'decline_push_up',
+      'wall_push_up',
       'bench_press',
       'incline_dumbbell_press',
       'machine_chest_press',
@@ -515,6 +517,7 @@ export const CHEST_EXERCISES: readonly Exercise[] = [
     suitedExperience: ['novice'],
     isUnilateral: false,
     firstLoadPercent: 0,
+    maxTargetReps: 8,
     harderVariationId: 'push_up',
   },
   {
@@ -553,6 +556,7 @@ export const CHEST_EXERCISES: readonly Exercise[] = [
     suitedExperience: ['novice'],
     isUnilateral: false,
     firstLoadPercent: 0,
+    maxTargetReps: 8,
     harderVariationId: 'push_up',
   },
   {
@@ -571,7 +575,7 @@ export const CHEST_EXERCISES: readonly Exercise[] = [
     substituteIds: [
       'push_up',
       'band_chest_press',
-      'incline_push_up',
+      'decline_push_up',
       'knee_push_up',
       'bench_press',
       'incline_dumbbell_press',
@@ -588,7 +592,7 @@ export const CHEST_EXERCISES: readonly Exercise[] = [
     ],
     measure: 'reps',
     loadType: 'bodyweight',
-    suitedExperience: ['novice'],
+    suitedExperience: [],
     isUnilateral: false,
     firstLoadPercent: 0,
     harderVariationId: 'knee_push_up',

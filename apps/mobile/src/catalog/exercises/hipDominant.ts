@@ -70,7 +70,7 @@ export const HIP_DOMINANT_EXERCISES: readonly Exercise[] = [
     ],
     measure: 'reps',
     loadType: 'barbell',
-    suitedExperience: ['novice', 'intermediate', 'advanced'],
+    suitedExperience: ['intermediate', 'advanced'],
     isUnilateral: false,
     firstLoadPercent: 90,
     maxTargetReps: 8,

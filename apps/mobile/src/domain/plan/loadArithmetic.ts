@@ -6,7 +6,7 @@ import type { WeightUnit } from '../units';
 /** The largest load that the input field accepts, and so the largest suggestion. */
 export const MAX_LOAD: Readonly<Record<WeightUnit, number>> = { kg: 500, lb: 1100 };
 
-const EPLEY_DIVISOR = 30;
+export const EPLEY_DIVISOR = 30;
 
 /**
  * Returns `load × numerator / denominator` at the nearest multiple of `step`, from one step to `MAX_LOAD`.

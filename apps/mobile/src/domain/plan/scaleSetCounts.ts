@@ -17,12 +17,12 @@ function compareFractions(first: Share, second: Share): number {
   return first.count * second.initialCount - second.count * first.initialCount;
 }
 
-function removeSet(sessions: readonly SessionShare[]): void {
+function removeSet(sessions: readonly SessionShare[], minimumSetCount: number): void {
   const session = sessions
-    .filter(({ count, exercises }) => count > exercises.length)
+    .filter(({ count, exercises }) => count > exercises.length * minimumSetCount)
     .reduce((best, other) => (compareFractions(other, best) > 0 ? other : best));
   const exercise = session.exercises
-    .filter(({ count }) => count > 1)
+    .filter(({ count }) => count > minimumSetCount)
     .reduce((best, other) => (compareFractions(other, best) >= 0 ? other : best));
   session.count -= 1;
   exercise.count -= 1;
@@ -38,21 +38,21 @@ function addSet(sessions: readonly SessionShare[]): void {
 }
 
 /**
- * Scales the total of `setCounts` to `percent`, rounded down once and with at least one set per exercise.
+ * Scales the total of `setCounts` to `percent`, rounded down once and with at least `minimumSetCount` per exercise.
  *
  * Each removed set comes from the session that has kept the highest fraction of its sets (tie: earliest), and within
  * it from the exercise that has (tie: last). Sets are added in the mirror order, so the first exercises gain first.
  */
-export function scaleSetCounts(setCounts: SetCounts, percent: number): number[][] {
+export function scaleSetCounts(setCounts: SetCounts, percent: number, minimumSetCount = 1): number[][] {
   const sessions = setCounts.map((counts): SessionShare => {
     const count = sumBy(counts, (value) => value);
     return { initialCount: count, count, exercises: counts.map((value) => ({ initialCount: value, count: value })) };
   });
   const initialTotal = sumBy(sessions, ({ count }) => count);
   const exerciseCount = sumBy(sessions, ({ exercises }) => exercises.length);
-  const targetTotal = Math.max(exerciseCount, Math.floor((initialTotal * percent) / 100));
+  const targetTotal = Math.max(exerciseCount * minimumSetCount, Math.floor((initialTotal * percent) / 100));
 
-  for (let total = initialTotal; total > targetTotal; total -= 1) removeSet(sessions);
+  for (let total = initialTotal; total > targetTotal; total -= 1) removeSet(sessions, minimumSetCount);
   for (let total = initialTotal; total < targetTotal; total += 1) addSet(sessions);
   return sessions.map(({ exercises }) => exercises.map(({ count }) => count));
 }
