@@ -4,6 +4,7 @@ import { Subject } from 'rxjs';
 import { applyMigrations, runAtomically } from './migrate';
 import { RecordStore, type RecordStoreOptions } from './RecordStore';
 import { RecordTable } from './RecordTable';
+import { SyncTables } from './SyncTables';
 import type { Database, DatabaseChange, SqliteConnection } from './types';
 
 /** Migrates `connection` and returns the database over it. Rows are written with `deviceId` and `getNow()`. */
@@ -24,7 +25,10 @@ export async function openDatabase(
   // One connection cannot hold two transactions, and a read must not see another caller's uncommitted rows.
   const mutex = new Mutex();
 
-  async function runTransaction<Result>(work: (store: RecordStore) => Promise<Result>): Promise<Result> {
+  async function runTransaction<Result>(
+    origin: DatabaseChange['origin'],
+    work: (store: RecordStore) => Promise<Result>,
+  ): Promise<Result> {
     const store = new RecordStore(options);
     const result = await mutex.runExclusive(async () => {
       try {
@@ -35,14 +39,15 @@ export async function openDatabase(
       }
     });
     if (store.changedEntityTypes.size + store.changedLocalKeys.size > 0) {
-      changes$.next({ entityTypes: store.changedEntityTypes, localKeys: store.changedLocalKeys, origin: 'local' });
+      changes$.next({ entityTypes: store.changedEntityTypes, localKeys: store.changedLocalKeys, origin });
     }
     return result;
   }
 
   return {
     changes$,
-    runTransaction,
+    runTransaction: (work) => runTransaction('local', work),
+    runSyncTransaction: (work) => runTransaction('remote', (store) => work(new SyncTables(options, store))),
     getRecord: (entityType, id) => mutex.runExclusive(() => reader.getRecord(entityType, id)),
     listRecords: (entityType, filter) => mutex.runExclusive(() => reader.listRecords(entityType, filter)),
     getLocalValue: <Value>(key: string) => mutex.runExclusive(() => reader.getLocalValue<Value>(key)),

@@ -1,5 +1,5 @@
 import type { Observable } from 'rxjs';
-import type { RecordFields, SyncEntities } from '@/api/schema.gen';
+import type { RecordFields, SyncChange, SyncEntities } from '@/api/schema.gen';
 import type { CalendarDate } from '@/domain/calendar';
 
 export type EntityType = keyof SyncEntities;
@@ -45,6 +45,27 @@ export interface Transaction extends RecordReader {
   setLocalValue(key: string, value: unknown): Promise<void>;
 }
 
+export interface OutboxSummary {
+  pendingCount: number;
+  rejectedCount: number;
+}
+
+/** Access to rows of any entity type, including those that only a newer app knows. */
+export interface SyncTransaction extends Pick<Transaction, 'setLocalValue'> {
+  /** Returns the oldest queued rows that fit both limits, and at least one if any is queued. */
+  listPendingChanges(maxRowCount: number, maxByteCount: number): Promise<SyncChange[]>;
+  /** Removes these versions from the outbox. */
+  acknowledgeChanges(changes: readonly SyncChange[]): Promise<void>;
+  /** Keeps these versions in the outbox, but out of `listPendingChanges`. */
+  rejectChanges(changes: readonly SyncChange[], rejectionCode: string): Promise<void>;
+  requeueRejectedChanges(): Promise<void>;
+  summarizeOutbox(): Promise<OutboxSummary>;
+  /** Stores each row that is newer than this phone's version, which then no longer needs a push. */
+  applyRemoteChanges(changes: readonly SyncChange[]): Promise<void>;
+  /** Returns every row that is not deleted, by entity type. */
+  listAllRecords(): Promise<Record<string, StoredRecord[]>>;
+}
+
 export interface DatabaseChange {
   entityTypes: ReadonlySet<string>;
   localKeys: ReadonlySet<string>;
@@ -59,6 +80,8 @@ export interface Database extends RecordReader {
    * through its `transaction` argument: a call on the database itself would deadlock.
    */
   runTransaction<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Like `runTransaction`, for sync. Its changes have the origin `remote`. */
+  runSyncTransaction<Result>(work: (transaction: SyncTransaction) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 
