@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ErrorState, Screen } from '@/components';
+import { useServices } from '@/services/services';
+import { useSessionStore } from '@/store/sessionStore';
+import { openAccountDatabase } from './accountDatabase';
+import { AccountProviders } from './AccountProviders';
+import { BackgroundTasks } from './BackgroundTasks';
+
+export function MainLayout(): ReactElement | null {
+  const userId = useSessionStore((state) => state.account?.userId);
+  return userId ? <AccountStack key={userId} userId={userId} /> : null;
+}
+
+function AccountStack({ userId }: { userId: string }): ReactElement {
+  const services = useServices();
+  const query = useQuery({
+    queryKey: ['accountDatabase', userId],
+    queryFn: () => openAccountDatabase(services, userId),
+    structuralSharing: false,
+  });
+
+  if (!query.data) return <Screen>{query.isError && <ErrorState onRetry={() => void query.refetch()} />}</Screen>;
+  return (
+    <AccountProviders database={query.data}>
+      <BackgroundTasks />
+      <Stack screenOptions={{ headerShown: false }} />
+    </AccountProviders>
+  );
+}

@@ -1,0 +1,20 @@
+import { Mutex } from 'async-mutex';
+import { openDatabase, type Database } from '@/database';
+import type { Services } from '@/services/services';
+import { useSessionStore } from '@/store/sessionStore';
+
+const mutex = new Mutex();
+let current: { userId: string; database: Database } | null = null;
+
+/** Returns the account's database. One file is open at a time, and every caller shares its connection. */
+export function openAccountDatabase({ clock, databaseFiles }: Services, userId: string): Promise<Database> {
+  return mutex.runExclusive(async () => {
+    if (current?.userId === userId) return current.database;
+    await current?.database.close();
+    current = null;
+    const { deviceId } = useSessionStore.getState();
+    const database = await openDatabase(await databaseFiles.open(userId), { deviceId, getNow: () => clock.getNow() });
+    current = { userId, database };
+    return database;
+  });
+}

@@ -1,0 +1,48 @@
+import type { common as english } from '../en/common';
+
+export const common: typeof english = {
+  add: 'Añadir',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  clearSearch: 'Borrar búsqueda',
+  close: 'Cerrar',
+  continue: 'Continuar',
+  decrease: 'Reducir {{label}}',
+  delete: 'Eliminar',
+  done: 'Hecho',
+  edit: 'Editar',
+  increase: 'Aumentar {{label}}',
+  loading: 'Cargando',
+  nextMonth: 'Mes siguiente',
+  previousMonth: 'Mes anterior',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  share: 'Compartir',
+  today: 'Hoy',
+  tomorrow: 'Mañana',
+  undo: 'Deshacer',
+  yesterday: 'Ayer',
+  offline: 'Sin conexión. Tus cambios se guardan en este teléfono.',
+  saveError: 'No se ha guardado. Comprueba que queda espacio en el teléfono y vuelve a intentarlo.',
+  loadError: {
+    title: 'No hemos podido cargarlo',
+    message: 'Tus datos siguen en este teléfono, pero ahora no se han podido leer.',
+  },
+  notFound: {
+    title: 'Esta página no está',
+    message: 'Puede que se haya eliminado o que el enlace sea antiguo.',
+    action: 'Ir a Hoy',
+  },
+  discard: {
+    title: '¿Salir sin guardar?',
+    message: 'Se perderá lo que has escrito aquí.',
+    confirm: 'Salir',
+    cancel: 'Seguir editando',
+  },
+  validation: {
+    number: 'Escribe un número, como {{example}}.',
+    wholeNumber: 'Escribe un número entero.',
+    range: 'Escribe un valor entre {{minimum}} y {{maximum}}.',
+  },
+  tabs: { today: 'Hoy', plan: 'Plan', nutrition: 'Nutrición', coach: 'Coach', progress: 'Progreso' },
+};

@@ -1,0 +1,3 @@
+import type { eatingOut as english } from '../en/eatingOut';
+
+export const eatingOut: typeof english = {};

@@ -1,0 +1,3 @@
+import type { nutrition as english } from '../en/nutrition';
+
+export const nutrition: typeof english = {};

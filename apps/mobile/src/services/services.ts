@@ -1,0 +1,26 @@
+import { createContext, use } from 'react';
+import type { BackgroundTimer } from './backgroundTimer';
+import type { Clock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { DatabaseFiles } from './databaseFiles';
+import type { Notifications } from './notifications';
+import type { TokenStorage } from './tokenStorage';
+
+/** Everything outside the app's own code that differs between a phone, the preview and a test. */
+export interface Services {
+  apiUrl: string;
+  backgroundTimer: BackgroundTimer;
+  clock: Clock;
+  connectivity: Connectivity;
+  databaseFiles: DatabaseFiles;
+  notifications: Notifications;
+  tokenStorage: TokenStorage;
+}
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices was called outside ServicesContext');
+  return services;
+}

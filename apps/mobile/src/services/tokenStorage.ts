@@ -1,0 +1,9 @@
+import type { AuthTokens } from '@/api/schema.gen';
+
+export type StoredTokens = Pick<AuthTokens, 'accessToken' | 'refreshToken'>;
+
+export interface TokenStorage {
+  load(): Promise<StoredTokens | null>;
+  save(tokens: StoredTokens): Promise<void>;
+  clear(): Promise<void>;
+}

@@ -1,0 +1,40 @@
+import type { Clock } from '@/services/clock';
+import type { Services } from '@/services/services';
+import type { StoredTokens } from '@/services/tokenStorage';
+import { openNodeConnection } from './openNodeConnection';
+
+async function doNothing(): Promise<void> {}
+
+function subscribeToNothing(): () => void {
+  return () => undefined;
+}
+
+/** Returns inert services for a phone without a connection. A test replaces the ones that it observes. */
+export function createTestServices(clock: Clock): Services {
+  let tokens: StoredTokens | null = null;
+  return {
+    apiUrl: 'https://api.invalid',
+    backgroundTimer: { schedule: subscribeToNothing },
+    clock,
+    connectivity: { isOnline: () => false, subscribe: subscribeToNothing },
+    databaseFiles: { open: async () => openNodeConnection(), delete: doNothing },
+    notifications: {
+      getPermission: async () => 'granted',
+      requestPermission: async () => 'granted',
+      schedule: doNothing,
+      listScheduledIds: async () => [],
+      cancel: doNothing,
+      cancelAll: doNothing,
+      subscribeToTaps: subscribeToNothing,
+    },
+    tokenStorage: {
+      load: async () => tokens,
+      save: async (nextTokens) => {
+        tokens = nextTokens;
+      },
+      clear: async () => {
+        tokens = null;
+      },
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import { expoDatabaseFiles } from '@/services/expoDatabaseFiles';
+import type { Services } from '@/services/services';
+import { useDevStore } from './devStore';
+import { browserTokenStorage } from './fakes/browserTokenStorage';
+import { devClock } from './fakes/devClock';
+import { fakeNotifications } from './fakes/fakeNotifications';
+
+/** Returns the preview's services. SQLite and the server are real; the phone's own modules are fakes. */
+export function createDevServices(): Services {
+  return {
+    apiUrl: process.env.EXPO_PUBLIC_API_URL ?? 'http://127.0.0.1:8080',
+    backgroundTimer: {
+      schedule(callback, delayMilliseconds) {
+        const timeout = setTimeout(callback, delayMilliseconds);
+        return () => clearTimeout(timeout);
+      },
+    },
+    clock: devClock,
+    connectivity: {
+      isOnline: () => useDevStore.getState().isOnline,
+      subscribe: (listener) =>
+        useDevStore.subscribe((state, previous) => state.isOnline !== previous.isOnline && listener()),
+    },
+    databaseFiles: expoDatabaseFiles,
+    notifications: fakeNotifications,
+    tokenStorage: browserTokenStorage,
+  };
+}

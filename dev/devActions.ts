@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import { createApiClient } from '@/api/client';
+import { requestCode, verifyCode } from '@/features/auth/signIn';
+import { openAccountDatabase } from '@/features/shell/accountDatabase';
+import { createRandomId } from '@/domain/recordId';
+import type { Services } from '@/services/services';
+import { beginSession, endSession, useSessionStore, type Account } from '@/store/sessionStore';
+import { useDevStore } from './devStore';
+import { devClock } from './fakes/devClock';
+import { listScheduledNotifications, tapNotification } from './fakes/fakeNotifications';
+import { SCENARIOS } from './scenarios';
+
+/** What the dev menu does. The end-to-end tests call the same actions through `window.cumbreDev`. */
+export class DevActions {
+  readonly setDate = devClock.setDate;
+  readonly advanceClock = devClock.advance;
+  readonly setState = useDevStore.setState;
+  readonly listScheduledNotifications = listScheduledNotifications;
+  readonly tapNotification = tapNotification;
+
+  constructor(private readonly services: Services) {}
+
+  navigate(path: string): void {
+    router.navigate(path);
+  }
+
+  getAccount(): Account | null {
+    return useSessionStore.getState().account;
+  }
+
+  async signIn(email: string): Promise<void> {
+    beginSession(await this.authenticate(email));
+  }
+
+  async loadScenario(id: string, options?: unknown): Promise<void> {
+    const scenario = SCENARIOS.find((candidate) => candidate.id === id);
+    if (!scenario) throw new Error(`no scenario has id ${id}`);
+    const account = (scenario.isAddOn && this.getAccount()) || (await this.authenticate(createTestEmail()));
+    const database = await openAccountDatabase(this.services, account.userId);
+    await scenario.run({ database, clock: devClock }, options);
+    beginSession(account);
+  }
+
+  /** Signs in with the code from the dev server's inbox. */
+  private async authenticate(email: string): Promise<Account> {
+    endSession();
+    const api = createApiClient(this.services, endSession);
+    await requestCode(api, { email });
+    const { code } = await api.sendPublic<{ code: string }>({ url: '/dev/inbox', params: { email } });
+    return verifyCode(api, this.services.tokenStorage, { email, code });
+  }
+}
+
+function createTestEmail(): string {
+  return `athlete-${createRandomId().slice(0, 8)}@example.com`;
+}
+
+declare global {
+  interface Window {
+    cumbreDev: DevActions;
+  }
+}

@@ -1,0 +1,24 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
+import type { NotificationPermission } from '@/services/notifications';
+
+interface DevState {
+  clockOffsetMilliseconds: number;
+  isOnline: boolean;
+  notificationPermission: NotificationPermission;
+  /** Tests hide the menu's handle, which would otherwise appear in screenshots. */
+  isMenuHandleVisible: boolean;
+}
+
+/** The state of the simulated phone. It is kept in the browser's local storage, so it survives a reload. */
+export const useDevStore = create<DevState>()(
+  persist(
+    (): DevState => ({
+      clockOffsetMilliseconds: 0,
+      isOnline: true,
+      notificationPermission: 'undetermined',
+      isMenuHandleVisible: !navigator.webdriver,
+    }),
+    { name: 'dev' },
+  ),
+);

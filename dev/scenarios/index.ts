@@ -1,0 +1,3 @@
+import type { DevScenario } from './scenario';
+
+export const SCENARIOS: readonly DevScenario[] = [{ id: 'newAccount', label: 'New account', run: async () => {} }];
