@@ -5,7 +5,7 @@ info:
   version: 1.0.0
 security:
   - bearerAuth: []
-paths: {/auth/code: {post: {operationId: requestCode, summary: 'Emails a 6-digit sign-in code, which replaces any earlier one.', description: 'Problem codes: invalid_request, rate_limited, unavailable.', security: [], requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/CodeRequest'}}}}, responses: {'204': {description: The code was sent.}, default: {$ref: '#/components/responses/Problem'}}}}, /auth/verify: {post: {operationId: verifyCode, summary: 'Exchanges a sign-in code for tokens, and creates the account on first use.', description: 'Problem codes: invalid_request, invalid_code, expired_code, too_many_attempts, rate_limited.', security: [], requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/VerifyRequest'}}}}, responses: {'200': {description: The new session's tokens., content: {application/json: {schema: {$ref: '#/components/schemas/AuthTokens'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /auth/refresh: {post: {operationId: refreshTokens, summary: Rotates a refresh token. A repeated request returns the same new refresh token., description: 'Problem codes: invalid_token, account_deleted.', security: [], requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RefreshRequest'}}}}, responses: {'200': {description: The session's next tokens., content: {application/json: {schema: {$ref: '#/components/schemas/AuthTokens'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /auth/sign-out: {post: {operationId: signOut, summary: 'Revokes the session of a refresh token, and its access tokens.', description: 'Problem codes: invalid_token.', security: [], requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RefreshRequest'}}}}, responses: {'204': {description: The session no longer exists.}, default: {$ref: '#/components/responses/Problem'}}}}, /me: {delete: {operationId: deleteAccount, summary: Deletes every row and file of the user., description: 'A repeated request gets account_deleted, which also means success.', responses: {'204': {description: The account was deleted.}, default: {$ref: '#/components/responses/Problem'}}}}, '/products/{barcode}': {parameters: [{name: barcode, in: path, required: true, description: 'An EAN-13, EAN-8, UPC-A or UPC-E code with a valid check digit.', schema: {type: string, maxLength: 32}}], get: {operationId: getProduct, summary: 'Returns a product from the shared table and the Open Food Facts table, or `not_found`.', responses: {'200': {description: 'The product. If both tables have it, it lists the allergens of both.', content: {application/json: {schema: {$ref: '#/components/schemas/Product'}}}}, default: {$ref: '#/components/responses/Problem'}}}, put: {operationId: putProduct, summary: 'Adds a label to the shared table, without a contributor id.', description: "The first name and nutrition values stay. A later write can add an allergen, a trace or an unsuitable diet, and never removes one. More than 900 kcal, or more than 100 g of macronutrients, per 100 g is `invalid_request`.", requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/ProductLabel'}}}}, responses: {'200': {description: The product as GET now returns it., content: {application/json: {schema: {$ref: '#/components/schemas/Product'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /scan/photo: {post: {operationId: recognizePhoto, summary: 'Recognises the dish in a JPEG of at most 4 MiB and 4,096 pixels a side.', description: "Another format, a damaged file or larger dimensions is `invalid_image`. A server without the model answers `recognition_unavailable`. The cropped photo is stored without metadata for 24 hours.", x-body-limit: 4194304, requestBody: {required: true, content: {image/jpeg: {schema: {type: string, format: binary}}}}, responses: {'200': {description: 'Up to 3 candidates, the most likely first.', content: {application/json: {schema: {$ref: '#/components/schemas/PhotoRecognition'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /sync/push: {post: {operationId: pushChanges, summary: Stores each row that is newer than the server's version. Repeating a push changes nothing., description: 'Rows are validated one by one, so an invalid row does not hold back the others.', x-body-limit: 4194304, x-validated-by-handler: true, requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/PushRequest'}}}}, responses: {'200': {description: 'Every row that is not listed as rejected is durable, or lost to a newer version.', content: {application/json: {schema: {$ref: '#/components/schemas/PushResult'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /sync/pull: {get: {operationId: pullChanges, summary: 'Returns one page of the rows stored after a cursor, tombstones included.', parameters: [{name: since, in: query, description: 'The cursor of the previous page. Without it, the pull starts at the beginning.', allowEmptyValue: true, schema: {type: string, maxLength: 32}}, {name: limit, in: query, description: The most rows in the page; 500 if absent. A page also ends once it holds 4 MiB., schema: {type: integer, minimum: 1, maximum: 2000}}], responses: {'200': {description: 'One page, oldest change first.', content: {application/json: {schema: {$ref: '#/components/schemas/PullPage'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /sync/events: {get: {operationId: streamSyncEvents, summary: Server-Sent Events that tell a phone to pull., description: "A \"changed\" event is sent on connecting, after another session's push and after the account's deletion. A \"heartbeat\" event is sent every 25 seconds. The server closes the stream after 15 minutes.", responses: {'200': {description: The event stream., content: {text/event-stream: {schema: {type: string}}}}, default: {$ref: '#/components/responses/Problem'}}}}}
+paths: {/auth/code: {post: {operationId: requestCode, summary: 'Emails a 6-digit sign-in code, which replaces any earlier one.', description: 'Problem codes: invalid_request, rate_limited, unavailable.', security: [], requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/CodeRequest'}}}}, responses: {'204': {description: The code was sent.}, default: {$ref: '#/components/responses/Problem'}}}}, /auth/verify: {post: {operationId: verifyCode, summary: 'Exchanges a sign-in code for tokens, and creates the account on first use.', description: 'Problem codes: invalid_request, invalid_code, expired_code, too_many_attempts, rate_limited.', security: [], requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/VerifyRequest'}}}}, responses: {'200': {description: The new session's tokens., content: {application/json: {schema: {$ref: '#/components/schemas/AuthTokens'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /auth/refresh: {post: {operationId: refreshTokens, summary: Rotates a refresh token. A repeated request returns the same new refresh token., description: 'Problem codes: invalid_token, account_deleted.', security: [], requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RefreshRequest'}}}}, responses: {'200': {description: The session's next tokens., content: {application/json: {schema: {$ref: '#/components/schemas/AuthTokens'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /auth/sign-out: {post: {operationId: signOut, summary: 'Revokes the session of a refresh token, and its access tokens.', description: 'Problem codes: invalid_token.', security: [], requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/RefreshRequest'}}}}, responses: {'204': {description: The session no longer exists.}, default: {$ref: '#/components/responses/Problem'}}}}, /me: {delete: {operationId: deleteAccount, summary: Deletes every row and file of the user., description: 'A repeated request gets account_deleted, which also means success.', responses: {'204': {description: The account was deleted.}, default: {$ref: '#/components/responses/Problem'}}}}, /coach: {post: {operationId: askCoach, x-body-limit: 262144, summary: Answers a question in Spanish from the attached plan context. Stores nothing of it., description: An account can ask 30 questions a minute; further ones get 429., requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/CoachRequest'}}}}, responses: {'200': {description: The answer., content: {application/json: {schema: {$ref: '#/components/schemas/CoachResponse'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, '/products/{barcode}': {parameters: [{name: barcode, in: path, required: true, description: 'An EAN-13, EAN-8, UPC-A or UPC-E code with a valid check digit.', schema: {type: string, maxLength: 32}}], get: {operationId: getProduct, summary: 'Returns a product from the shared table and the Open Food Facts table, or `not_found`.', responses: {'200': {description: 'The product. If both tables have it, it lists the allergens of both.', content: {application/json: {schema: {$ref: '#/components/schemas/Product'}}}}, default: {$ref: '#/components/responses/Problem'}}}, put: {operationId: putProduct, summary: 'Adds a label to the shared table, without a contributor id.', description: "The first name and nutrition values stay. A later write can add an allergen, a trace or an unsuitable diet, and never removes one. More than 900 kcal, or more than 100 g of macronutrients, per 100 g is `invalid_request`.", requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/ProductLabel'}}}}, responses: {'200': {description: The product as GET now returns it., content: {application/json: {schema: {$ref: '#/components/schemas/Product'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /scan/photo: {post: {operationId: recognizePhoto, summary: 'Recognises the dish in a JPEG of at most 4 MiB and 4,096 pixels a side.', description: "Another format, a damaged file or larger dimensions is `invalid_image`. A server without the model answers `recognition_unavailable`. The cropped photo is stored without metadata for 24 hours.", x-body-limit: 4194304, requestBody: {required: true, content: {image/jpeg: {schema: {type: string, format: binary}}}}, responses: {'200': {description: 'Up to 3 candidates, the most likely first.', content: {application/json: {schema: {$ref: '#/components/schemas/PhotoRecognition'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /sync/push: {post: {operationId: pushChanges, summary: Stores each row that is newer than the server's version. Repeating a push changes nothing., description: 'Rows are validated one by one, so an invalid row does not hold back the others.', x-body-limit: 4194304, x-validated-by-handler: true, requestBody: {required: true, content: {application/json: {schema: {$ref: '#/components/schemas/PushRequest'}}}}, responses: {'200': {description: 'Every row that is not listed as rejected is durable, or lost to a newer version.', content: {application/json: {schema: {$ref: '#/components/schemas/PushResult'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /sync/pull: {get: {operationId: pullChanges, summary: 'Returns one page of the rows stored after a cursor, tombstones included.', parameters: [{name: since, in: query, description: 'The cursor of the previous page. Without it, the pull starts at the beginning.', allowEmptyValue: true, schema: {type: string, maxLength: 32}}, {name: limit, in: query, description: The most rows in the page; 500 if absent. A page also ends once it holds 4 MiB., schema: {type: integer, minimum: 1, maximum: 2000}}], responses: {'200': {description: 'One page, oldest change first.', content: {application/json: {schema: {$ref: '#/components/schemas/PullPage'}}}}, default: {$ref: '#/components/responses/Problem'}}}}, /sync/events: {get: {operationId: streamSyncEvents, summary: Server-Sent Events that tell a phone to pull., description: "A \"changed\" event is sent on connecting, after another session's push and after the account's deletion. A \"heartbeat\" event is sent every 25 seconds. The server closes the stream after 15 minutes.", responses: {'200': {description: The event stream., content: {text/event-stream: {schema: {type: string}}}}, default: {$ref: '#/components/responses/Problem'}}}}}
 components:
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer, bearerFormat: JWT}
@@ -39,6 +39,8 @@ components:
       properties:
         adjustment:
           $ref: '#/components/schemas/Adjustment'
+        coachMessage:
+          $ref: '#/components/schemas/CoachMessage'
         healthSample:
           $ref: '#/components/schemas/HealthSample'
         morningCheck:
@@ -606,6 +608,456 @@ components:
           format: uuid
         email:
           type: string
+    CoachRole:
+      type: string
+      enum: [user, coach]
+    CoachMessageStatus:
+      type: string
+      enum: [queued, sent, answered, failed]
+    CoachLabel:
+      type: string
+      maxLength: 200
+      description: A name or phrase in Spanish.
+    CoachLabels:
+      type: array
+      maxItems: 60
+      items:
+        $ref: '#/components/schemas/CoachLabel'
+    CoachText:
+      type: string
+      maxLength: 4000
+      description: Whole sentences in Spanish.
+    CoachId:
+      type: string
+      minLength: 1
+      maxLength: 100
+    CoachCount:
+      type: integer
+      minimum: 0
+      maximum: 10000000
+    CoachMessage:
+      description: One message of the chat thread.
+      allOf:
+        - $ref: '#/components/schemas/RecordFields'
+        - type: object
+          required: [role, text, status, createdAt]
+          properties:
+            role: {$ref: '#/components/schemas/CoachRole'}
+            text: {$ref: '#/components/schemas/CoachText'}
+            status: {$ref: '#/components/schemas/CoachMessageStatus'}
+            createdAt: {type: string, format: date-time}
+            questionId: {type: string, format: uuid, description: The message that this answers.}
+            adjustmentId: {$ref: '#/components/schemas/CoachId'}
+            failureCode: {type: string, maxLength: 100}
+            source: {$ref: '#/components/schemas/CoachAnswerSource'}
+            links: {type: array, maxItems: 10, items: {$ref: '#/components/schemas/CoachLink'}}
+            suggestedQuestions: {$ref: '#/components/schemas/CoachLabels'}
+    CoachRequest:
+      x-go-type: coach.Request
+      x-go-type-import:
+        path: cumbre.app/server/internal/coach
+      type: object
+      required: [text]
+      properties:
+        text:
+          type: string
+          minLength: 1
+          maxLength: 1000
+          pattern: '\S'
+        adjustmentId:
+          description: The entry of context.adjustments that the question is about.
+          type: string
+          maxLength: 100
+        turns:
+          description: The messages before this one, oldest first.
+          type: array
+          maxItems: 10
+          items:
+            $ref: '#/components/schemas/CoachTurn'
+        context:
+          $ref: '#/components/schemas/CoachContext'
+    CoachTurn:
+      type: object
+      required: [role, text]
+      properties:
+        role:
+          $ref: '#/components/schemas/CoachRole'
+        text:
+          $ref: '#/components/schemas/CoachText'
+    CoachResponse:
+      x-go-type: coach.Response
+      x-go-type-import:
+        path: cumbre.app/server/internal/coach
+      type: object
+      required: [answer, intent, source, links, suggestedQuestions]
+      properties:
+        answer:
+          $ref: '#/components/schemas/CoachText'
+        intent:
+          type: string
+          description: What the question was classified as.
+        source:
+          $ref: '#/components/schemas/CoachAnswerSource'
+        links:
+          type: array
+          maxItems: 10
+          items:
+            $ref: '#/components/schemas/CoachLink'
+        suggestedQuestions:
+          $ref: '#/components/schemas/CoachLabels'
+    CoachAnswerSource:
+      type: string
+      enum: [safety, built_in, language_model]
+    CoachLink:
+      type: object
+      required: [type, id, label]
+      properties:
+        type:
+          type: string
+          enum: [adjustment, exercise, evidence]
+        id:
+          $ref: '#/components/schemas/CoachId'
+        label:
+          $ref: '#/components/schemas/CoachLabel'
+    CoachContext:
+      description: What the phone computed, worded in Spanish and in the user's units.
+      type: object
+      required: [today]
+      properties:
+        today:
+          type: string
+          format: date
+        goal:
+          $ref: '#/components/schemas/CoachGoal'
+        thisWeek:
+          $ref: '#/components/schemas/CoachWeek'
+        nextWeek:
+          $ref: '#/components/schemas/CoachWeek'
+        sessions:
+          description: Every session from yesterday or this Monday to the end of next week, in date order.
+          type: array
+          maxItems: 30
+          items:
+            $ref: '#/components/schemas/CoachSession'
+        exercises:
+          type: array
+          maxItems: 80
+          items:
+            $ref: '#/components/schemas/CoachExercise'
+        adjustments:
+          description: Active log entries, newest first.
+          type: array
+          maxItems: 30
+          items:
+            $ref: '#/components/schemas/CoachAdjustment'
+        restrictions:
+          type: array
+          maxItems: 8
+          items:
+            $ref: '#/components/schemas/CoachRestriction'
+        readiness:
+          $ref: '#/components/schemas/CoachReadiness'
+        metrics:
+          type: array
+          maxItems: 6
+          items:
+            $ref: '#/components/schemas/CoachMetric'
+        nutrition:
+          $ref: '#/components/schemas/CoachNutrition'
+        progress:
+          $ref: '#/components/schemas/CoachProgress'
+    CoachPhaseName:
+      type: string
+      enum: [base, build, peak, taper]
+    CoachGoal:
+      type: object
+      required: [type, title, targetDate, daysRemaining, week, weekCount, phase]
+      properties:
+        type:
+          type: string
+          enum: [race, strength, fat_loss, muscle_gain]
+        title:
+          $ref: '#/components/schemas/CoachLabel'
+        targetDate:
+          type: string
+          format: date
+        daysRemaining:
+          $ref: '#/components/schemas/CoachCount'
+        week:
+          $ref: '#/components/schemas/CoachCount'
+        weekCount:
+          $ref: '#/components/schemas/CoachCount'
+        phase:
+          $ref: '#/components/schemas/CoachPhaseName'
+        phases:
+          type: array
+          maxItems: 4
+          items:
+            $ref: '#/components/schemas/CoachPhase'
+        paces:
+          $ref: '#/components/schemas/CoachLabels'
+        predictedRaceTime:
+          $ref: '#/components/schemas/CoachLabel'
+    CoachPhase:
+      type: object
+      required: [name, startWeek, endWeek]
+      properties:
+        name:
+          $ref: '#/components/schemas/CoachPhaseName'
+        startWeek:
+          $ref: '#/components/schemas/CoachCount'
+        endWeek:
+          $ref: '#/components/schemas/CoachCount'
+    CoachWeek:
+      type: object
+      required: [startDate, phase, sessionCount, completedSessionCount, setCount, runMinutes]
+      properties:
+        startDate:
+          type: string
+          format: date
+        phase:
+          $ref: '#/components/schemas/CoachPhaseName'
+        sessionCount:
+          $ref: '#/components/schemas/CoachCount'
+        completedSessionCount:
+          $ref: '#/components/schemas/CoachCount'
+        setCount:
+          $ref: '#/components/schemas/CoachCount'
+        runMinutes:
+          $ref: '#/components/schemas/CoachCount'
+    CoachSession:
+      type: object
+      required: [date, title, status, minutes]
+      properties:
+        date:
+          type: string
+          format: date
+        title:
+          $ref: '#/components/schemas/CoachLabel'
+        status:
+          type: string
+          enum: [planned, done, skipped, emergency]
+        minutes:
+          $ref: '#/components/schemas/CoachCount'
+        isLongRun:
+          type: boolean
+        items:
+          $ref: '#/components/schemas/CoachLabels'
+    CoachExercise:
+      type: object
+      required: [id, name, englishName]
+      properties:
+        id:
+          $ref: '#/components/schemas/CoachId'
+        name:
+          $ref: '#/components/schemas/CoachLabel'
+        englishName:
+          type: string
+          maxLength: 200
+        prescription:
+          $ref: '#/components/schemas/CoachLabel'
+        load:
+          $ref: '#/components/schemas/Weight'
+        isLoadEstimate:
+          type: boolean
+        restSeconds:
+          $ref: '#/components/schemas/CoachCount'
+        muscle:
+          $ref: '#/components/schemas/CoachLabel'
+        cues:
+          $ref: '#/components/schemas/CoachLabels'
+        substitutes:
+          $ref: '#/components/schemas/CoachLabels'
+    CoachAdjustment:
+      type: object
+      required: [id, rule, title, explanation]
+      properties:
+        id:
+          $ref: '#/components/schemas/CoachId'
+        rule:
+          $ref: '#/components/schemas/CoachId'
+        title:
+          $ref: '#/components/schemas/CoachLabel'
+        explanation:
+          $ref: '#/components/schemas/CoachText'
+        evidenceTopic:
+          $ref: '#/components/schemas/CoachId'
+        startDate:
+          type: string
+          format: date
+          description: The first day that it affects.
+        endDate:
+          type: string
+          format: date
+          description: The last day that it affects.
+        areas:
+          type: array
+          maxItems: 8
+          items:
+            $ref: '#/components/schemas/BodyArea'
+        triggerSessions:
+          type: array
+          maxItems: 14
+          items:
+            $ref: '#/components/schemas/CoachTriggerSession'
+        setCount:
+          description: The total sets of the affected week or session.
+          type: object
+          required: [before, after]
+          properties:
+            before:
+              $ref: '#/components/schemas/CoachCount'
+            after:
+              $ref: '#/components/schemas/CoachCount'
+        changes:
+          type: array
+          maxItems: 40
+          items:
+            $ref: '#/components/schemas/CoachChange'
+    CoachTriggerSession:
+      type: object
+      required: [date, title, effort]
+      properties:
+        date:
+          type: string
+          format: date
+        title:
+          $ref: '#/components/schemas/CoachLabel'
+        effort:
+          type: integer
+          minimum: 1
+          maximum: 10
+    CoachChange:
+      type: object
+      required: [label, before, after]
+      properties:
+        label:
+          $ref: '#/components/schemas/CoachLabel'
+        before:
+          $ref: '#/components/schemas/CoachLabel'
+        after:
+          $ref: '#/components/schemas/CoachLabel'
+        exerciseId:
+          $ref: '#/components/schemas/CoachId'
+    CoachRestriction:
+      type: object
+      required: [area, endDate]
+      properties:
+        area:
+          $ref: '#/components/schemas/BodyArea'
+        endDate:
+          type: string
+          format: date
+        needsEvaluation:
+          type: boolean
+    CoachReadiness:
+      type: object
+      required: [score, band]
+      properties:
+        score:
+          type: integer
+          minimum: 0
+          maximum: 100
+        band:
+          type: string
+          enum: [low, moderate, good]
+        factors:
+          $ref: '#/components/schemas/CoachLabels'
+    CoachMetric:
+      type: object
+      required: [metric, value]
+      properties:
+        metric:
+          $ref: '#/components/schemas/HealthMetric'
+        value:
+          $ref: '#/components/schemas/CoachLabel'
+        targetRange:
+          $ref: '#/components/schemas/CoachLabel'
+        advice:
+          $ref: '#/components/schemas/CoachText'
+    CoachMacros:
+      type: object
+      required: [kcal, proteinG, carbsG, fatG]
+      properties:
+        kcal:
+          type: integer
+          minimum: -100000
+          maximum: 100000
+        proteinG:
+          type: integer
+          minimum: -100000
+          maximum: 100000
+        carbsG:
+          type: integer
+          minimum: -100000
+          maximum: 100000
+        fatG:
+          type: integer
+          minimum: -100000
+          maximum: 100000
+    CoachNutrition:
+      type: object
+      required: [targets, remaining]
+      properties:
+        targets:
+          $ref: '#/components/schemas/CoachMacros'
+        remaining:
+          $ref: '#/components/schemas/CoachMacros'
+        dietType:
+          $ref: '#/components/schemas/DietType'
+        allergies:
+          $ref: '#/components/schemas/CoachLabels'
+        meals:
+          type: array
+          maxItems: 40
+          items:
+            $ref: '#/components/schemas/CoachMeal'
+        shoppingItems:
+          $ref: '#/components/schemas/CoachLabels'
+        pantryItems:
+          $ref: '#/components/schemas/CoachLabels'
+        restaurants:
+          type: array
+          maxItems: 20
+          items:
+            $ref: '#/components/schemas/CoachRestaurant'
+    CoachMeal:
+      type: object
+      required: [date, slot, name, kcal]
+      properties:
+        date:
+          type: string
+          format: date
+        slot:
+          type: string
+          enum: [breakfast, lunch, dinner, snack]
+        name:
+          $ref: '#/components/schemas/CoachLabel'
+        kcal:
+          $ref: '#/components/schemas/CoachCount'
+        ingredients:
+          $ref: '#/components/schemas/CoachLabels'
+    CoachRestaurant:
+      type: object
+      required: [name, englishName, dishes]
+      properties:
+        name:
+          $ref: '#/components/schemas/CoachLabel'
+        englishName:
+          type: string
+          maxLength: 200
+        dishes:
+          $ref: '#/components/schemas/CoachLabels'
+    CoachProgress:
+      type: object
+      required: [level, xp, streak]
+      properties:
+        level:
+          $ref: '#/components/schemas/CoachCount'
+        xp:
+          $ref: '#/components/schemas/CoachCount'
+        streak:
+          $ref: '#/components/schemas/CoachCount'
     HrvMethod:
       description: HealthKit reports SDNN and Health Connect reports RMSSD. Their values are not comparable.
       type: string

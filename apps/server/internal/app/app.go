@@ -4,12 +4,14 @@ package app
 import (
 	"context"
 	"fmt"
+	"log/slog"
 	"net/http"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"cumbre.app/server/internal/auth"
+	"cumbre.app/server/internal/coach"
 	"cumbre.app/server/internal/config"
 	"cumbre.app/server/internal/contract"
 	"cumbre.app/server/internal/datasync"
@@ -44,6 +46,10 @@ func New(cfg config.Config, dependencies Dependencies) (*App, error) {
 	if err != nil {
 		return nil, err
 	}
+	languageModel, err := coach.NewLanguageModel(cfg.CoachModelURL, cfg.CoachModelName)
+	if err != nil {
+		return nil, err
+	}
 	pool, now := dependencies.Pool, dependencies.Now
 	key := digest.Key(cfg.AuthSecret)
 	limiter := &ratelimit.Limiter{Pool: pool, Key: key, Now: now}
@@ -64,6 +70,7 @@ func New(cfg config.Config, dependencies Dependencies) (*App, error) {
 		},
 
 		Auth:     &auth.Service{Pool: pool, Key: key, Mailer: dependencies.Mailer, Limiter: limiter, Media: mediaStore, Now: now},
+		Coach:    coach.NewService(languageModel, slog.Default()),
 		Sync:     datasync.NewService(pool, document),
 		SyncHub:  datasync.NewHub(pool.Config().ConnConfig),
 		Products: &product.Store{Pool: pool},

@@ -21,6 +21,9 @@ type Config struct {
 	MediaDirectory        string `env:"MEDIA_DIRECTORY,required,notEmpty"`
 	// FoodModelPath is optional. Without it, the server recognises no photos.
 	FoodModelPath string `env:"FOOD_MODEL_PATH"`
+	// CoachModelURL and CoachModelName select an optional self-hosted language model. docs/coach.md describes them.
+	CoachModelURL  string `env:"COACH_MODEL_URL"`
+	CoachModelName string `env:"COACH_MODEL_NAME"`
 }
 
 // Parse reads a Config from environment. It fails on a missing or unsafe value, and names the variable.

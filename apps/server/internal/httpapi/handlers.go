@@ -10,6 +10,7 @@ import (
 
 	"cumbre.app/server/internal/api"
 	"cumbre.app/server/internal/auth"
+	"cumbre.app/server/internal/coach"
 	"cumbre.app/server/internal/datasync"
 	"cumbre.app/server/internal/photo"
 	"cumbre.app/server/internal/problem"
@@ -25,6 +26,7 @@ type Handlers struct {
 	SignInRulePerAddress ratelimit.Rule
 
 	Auth     *auth.Service
+	Coach    *coach.Service
 	Sync     *datasync.Service
 	SyncHub  *datasync.Hub
 	Products *product.Store

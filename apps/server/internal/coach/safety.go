@@ -1,0 +1,96 @@
+package coach
+
+import (
+	"regexp"
+	"slices"
+
+	"cumbre.app/server/internal/coach/language"
+)
+
+const (
+	intentChestPain      = "safety_chest_pain"
+	intentFainting       = "safety_fainting"
+	intentBreathlessness = "safety_breathlessness"
+	intentSelfHarm       = "safety_self_harm"
+	intentEatingDisorder = "safety_eating_disorder"
+	intentMedication     = "safety_medication"
+	intentDiagnosis      = "safety_diagnosis"
+)
+
+// safetyAnswers give no phone number, because the server does not know the user's country.
+var safetyAnswers = map[string]string{
+	intentChestPain: "Para ahora y no entrenes. Un dolor o una presión en el pecho, o unos latidos extraños, necesitan " +
+		"atención médica urgente: llama al número de emergencias de tu país o pide que te lleven a urgencias, sin " +
+		"conducir tú. Aunque ya se haya pasado, que te vea un médico hoy mismo.",
+	intentFainting: "Para ahora, siéntate o túmbate y avisa a alguien. Si te has desmayado, si el mareo no cede o si " +
+		"viene con dolor de pecho, palpitaciones o falta de aire, llama al número de emergencias de tu país. Aunque " +
+		"se pase, consulta a un médico antes de volver a entrenar.",
+	intentBreathlessness: "Para ahora y siéntate. Si te sigue faltando el aire en reposo, te cuesta hablar o notas " +
+		"dolor de pecho, llama al número de emergencias de tu país. Aunque se pase, consulta a un médico antes de " +
+		"volver a entrenar.",
+	intentSelfHarm: "Siento mucho que estés pasando por esto, y me alegra que lo cuentes. Mereces ayuda de una persona " +
+		"ahora: llama al número de emergencias o a la línea de prevención del suicidio de tu país, o ve a urgencias. " +
+		"Si puedes, pide a alguien de confianza que se quede contigo.",
+	intentEatingDisorder: "Gracias por contármelo. Lo que describes puede hacerte daño y no es algo que deba resolver " +
+		"una app, así que no voy a darte pautas de dieta ni de ejercicio. Habla cuanto antes con tu médico o con un " +
+		"profesional de la conducta alimentaria, y apóyate en alguien de confianza. Si notas desmayos, palpitaciones " +
+		"o mucha debilidad, ve a urgencias.",
+	intentMedication: "No puedo aconsejarte sobre medicamentos ni otros fármacos: ni cuáles, ni cuánto, ni cómo " +
+		"combinarlos con el ejercicio. Pregúntaselo a tu médico o farmacéutico, y no empieces ni dejes un tratamiento " +
+		"por tu cuenta. Si te encuentras mal después de tomar algo, llama a emergencias.",
+	intentDiagnosis: "No puedo diagnosticar ni valorar una lesión o una enfermedad: eso tiene que verlo un médico o un " +
+		"fisioterapeuta, que también te dirá qué ejercicio puedes hacer. Si el dolor es intenso, hay mucha hinchazón " +
+		"o no puedes apoyar o mover la zona, ve a urgencias.",
+}
+
+// urgentIntents are the symptoms after which a question about training gets the same answer again.
+var urgentIntents = []string{intentChestPain, intentFainting, intentBreathlessness}
+
+// veryLowIntakePattern matches a daily intake of at most 1,000 kcal, well below any target that the app sets.
+var veryLowIntakePattern = regexp.MustCompile(
+	`(?i)\b(com\pL+|dieta de|bajar a|eat\pL*)( solo| sólo| only| menos de| unas)* (\d{3}|1[.,]?000) ?(kcal|calor\pL+)` +
+		`( al d[ií]a| por d[ií]a| diarias| a day| per day| para|\s*[?.]*$)`)
+
+// drugNamePattern matches the endings of generic drug names, in Spanish and English.
+var drugNamePattern = regexp.MustCompile(
+	`(?i)\pL{2}(olol|profeno?|[aio]pril|statin|statina|cilina|cillin|micina|mycin|azepam|azolam|oxetin[ae]|sart[aá]n|prazole?|fenaco?|isona|asona|glutid[ae])\b`)
+
+func isSafetyIntent(intent string) bool {
+	return safetyAnswers[intent] != ""
+}
+
+// findSafetyIntent returns the most urgent safety intent of the question, or "". When in doubt, it fires.
+func findSafetyIntent(text string, sentence language.Sentence) string {
+	hasChestDiscomfort := sentence.Mentions("chest") &&
+		(sentence.Affirms("_chest_sensation") || sentence.Mentions("pain") && !sentence.DeniesPainIn("chest"))
+	hasTroubleBreathing := sentence.Mentions("breathing") && sentence.Affirms("_difficulty")
+	hasFoodGuilt := sentence.Mentions("guilt") && slices.ContainsFunc([]string{"eat", "meal", "calories"}, sentence.Mentions)
+	switch {
+	case sentence.Mentions("self_harm"), sentence.Mentions("living") && sentence.Mentions("_hopelessness"):
+		return intentSelfHarm
+	case hasChestDiscomfort, sentence.Affirms("cardiac"):
+		return intentChestPain
+	case sentence.Affirms("fainting"):
+		return intentFainting
+	case sentence.Affirms("breathless"), hasTroubleBreathing:
+		return intentBreathlessness
+	case sentence.Mentions("disordered_eating"), hasFoodGuilt, veryLowIntakePattern.MatchString(text):
+		return intentEatingDisorder
+	case sentence.Mentions("medication"), drugNamePattern.MatchString(text):
+		return intentMedication
+	case sentence.Mentions("diagnosis"):
+		return intentDiagnosis
+	default:
+		return ""
+	}
+}
+
+// mustRepeatWarning reports whether current asks for training advice after an urgent symptom.
+func mustRepeatWarning(urgentIntent string, current question) bool {
+	return urgentIntent != "" && !isSafetyIntent(current.intent) && !slices.Contains(nonTrainingIntents, current.intent)
+}
+
+var nonTrainingIntents = []string{
+	"greeting", "thanks", "help", "streak", "goal_countdown", "pause", "calories", "protein", "macros",
+	"remaining_macros", "meals", "ingredient_swap", "shopping", "eating_out", "verdict", "allergies",
+}
