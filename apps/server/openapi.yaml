@@ -1114,7 +1114,7 @@ components:
       enum: [breakfast, lunch, snack, dinner]
     MealItemRole:
       type: string
-      enum: [protein, carbohydrate, vegetable, fruit, fat, seasoning]
+      enum: [protein, carbohydrate, vegetable, fruit, fat, extra]
     IngredientPortion:
       type: object
       required: [ingredientId, grams]
@@ -1141,6 +1141,9 @@ components:
           maximum: 10000
         role:
           $ref: '#/components/schemas/MealItemRole'
+        isSide:
+          type: boolean
+          description: Served beside the recipe.
         original:
           $ref: '#/components/schemas/IngredientPortion'
     Meal:

@@ -19,7 +19,7 @@ components:
         carbsG: { type: number, format: double, minimum: 0, maximum: 20000 }
         fatG: { type: number, format: double, minimum: 0, maximum: 20000 }
     MealSlot: { type: string, enum: [breakfast, lunch, snack, dinner] }
-    MealItemRole: { type: string, enum: [protein, carbohydrate, vegetable, fruit, fat, seasoning] }
+    MealItemRole: { type: string, enum: [protein, carbohydrate, vegetable, fruit, fat, extra] }
     IngredientPortion:
       type: object
       required: [ingredientId, grams]
@@ -33,6 +33,7 @@ components:
         ingredientId: { type: string, maxLength: 64 }
         grams: { type: number, format: double, minimum: 0, maximum: 10000 }
         role: { $ref: '#/components/schemas/MealItemRole' }
+        isSide: { type: boolean, description: Served beside the recipe. }
         original: { $ref: '#/components/schemas/IngredientPortion' }
     Meal:
       description: >-

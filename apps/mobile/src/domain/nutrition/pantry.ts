@@ -1,0 +1,91 @@
+import type { Allergen, Meal, PantryItem } from '@/api/schema.gen';
+import type { CalendarDate } from '../calendar';
+import { groupBy, sortBy } from '../collections';
+import { formatMealKey, type MealKey } from './meal';
+
+export interface PantryStock {
+  item: PantryItem;
+  /** The quantity last entered minus the meals eaten since. */
+  stockGrams: number;
+  /** What upcoming meals take of `stockGrams`, in date order. */
+  reservations: (MealKey & { grams: number })[];
+  /** `stockGrams` minus the reservations. */
+  freeGrams: number;
+}
+
+export interface PantryInput {
+  items: readonly PantryItem[];
+  /** One per date and slot, from the earliest `countedDate` on. */
+  meals: readonly Meal[];
+  allergies: readonly Allergen[];
+  today: CalendarDate;
+}
+
+export function isMealUpcoming(meal: Meal, today: CalendarDate): boolean {
+  return meal.eatenAt === null && meal.date >= today;
+}
+
+/** A meal of an earlier date that is marked late was already missing from the count. */
+function wasEatenAfterCount(meal: Meal, item: PantryItem): boolean {
+  return meal.eatenAt !== null && meal.eatenAt > item.countedAt && meal.date >= item.countedDate;
+}
+
+/** Meals do not draw on a product that has one of the user's allergens, whatever ingredient it is linked to. */
+function isUsable(item: PantryItem, allergies: readonly Allergen[]): boolean {
+  return !item.product?.allergens.some((allergen) => allergies.includes(allergen));
+}
+
+/** Derives each item's stock and reservations. Nothing is stored, so nothing can be subtracted twice. */
+export function calculatePantry({ items, meals, allergies, today }: PantryInput): PantryStock[] {
+  const stocks = sortBy(items, (item) => item.id).map((item): PantryStock => ({
+    item,
+    stockGrams: item.quantityG,
+    reservations: [],
+    freeGrams: item.quantityG,
+  }));
+  const usableStocks = stocks.filter((stock) => isUsable(stock.item, allergies));
+  const stocksByIngredient = groupBy(usableStocks, (stock) => stock.item.ingredientId);
+
+  function drawMeal(meal: Meal): void {
+    for (const mealItem of meal.items) {
+      let neededGrams = mealItem.grams;
+      for (const stock of stocksByIngredient.get(mealItem.ingredientId) ?? []) {
+        const grams = Math.min(neededGrams, stock.freeGrams);
+        if (grams === 0 || (meal.eatenAt !== null && !wasEatenAfterCount(meal, stock.item))) continue;
+        neededGrams -= grams;
+        stock.freeGrams -= grams;
+        if (meal.eatenAt === null) stock.reservations.push({ date: meal.date, slot: meal.slot, grams });
+        else stock.stockGrams -= grams;
+      }
+    }
+  }
+
+  const eatenMeals = meals.filter((meal) => meal.eatenAt !== null);
+  const upcomingMeals = meals.filter((meal) => isMealUpcoming(meal, today));
+  sortBy(eatenMeals, (meal) => meal.eatenAt ?? '').forEach(drawMeal);
+  sortBy(upcomingMeals, formatMealKey).forEach(drawMeal);
+  return stocks;
+}
+
+/** Returns the unreserved grams that new meals can use, by ingredient id. */
+export function sumFreeStock(stocks: readonly PantryStock[], allergies: readonly Allergen[]): Map<string, number> {
+  const gramsById = new Map<string, number>();
+  for (const { item, freeGrams } of stocks) {
+    if (item.ingredientId === null || freeGrams === 0 || !isUsable(item, allergies)) continue;
+    gramsById.set(item.ingredientId, (gramsById.get(item.ingredientId) ?? 0) + freeGrams);
+  }
+  return gramsById;
+}
+
+/** Returns the grams of an ingredient that the pantry holds for the meals that `isIncluded` accepts. */
+export function sumReservedGrams(
+  stocks: readonly PantryStock[],
+  ingredientId: string,
+  isIncluded: (meal: MealKey) => boolean,
+): number {
+  let grams = 0;
+  for (const stock of stocks.filter(({ item }) => item.ingredientId === ingredientId)) {
+    for (const reservation of stock.reservations.filter(isIncluded)) grams += reservation.grams;
+  }
+  return grams;
+}

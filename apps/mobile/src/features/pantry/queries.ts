@@ -1,0 +1,17 @@
+import type { QueryContext } from '@/database';
+import { calculatePantry, type PantryInput, type PantryStock } from '@/domain/nutrition/pantry';
+import { loadVisibleMeals } from '@/features/nutrition/mealRecords';
+import { loadFoodRestrictions } from '@/features/nutrition/profileQueries';
+
+export async function loadPantryInput({ reader, today }: QueryContext): Promise<PantryInput> {
+  const items = await reader.listRecords('pantryItem');
+  const restrictions = await loadFoodRestrictions(reader);
+  const countedDates = items.filter((item) => item.ingredientId !== null).map((item) => item.countedDate);
+  const [fromDate] = [today, ...countedDates].sort();
+  const meals = await loadVisibleMeals(reader, { fromDate }, restrictions);
+  return { items, meals, today, allergies: restrictions.allergies };
+}
+
+export async function loadPantry(context: QueryContext): Promise<PantryStock[]> {
+  return calculatePantry(await loadPantryInput(context));
+}
