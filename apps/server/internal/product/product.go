@@ -16,8 +16,8 @@ const (
 
 // IsPlausible reports whether 100 g of a food can have these values.
 func IsPlausible(per100 api.Macros) bool {
-	// Rounding keeps a floating-point sum of exactly 100 g inside the limit.
-	macroGrams := math.Round((per100.ProteinG+per100.CarbsG+per100.FatG)*1000) / 1000
+	// Labels round each value, so the sum for a real food can pass 100 g by a fraction of a gram.
+	macroGrams := max(math.Round(per100.ProteinG+per100.CarbsG+per100.FatG), per100.ProteinG, per100.CarbsG, per100.FatG)
 	return min(per100.Kcal, per100.ProteinG, per100.CarbsG, per100.FatG) >= 0 &&
 		per100.Kcal <= maxKcalPer100 && macroGrams <= maxMacroGramsPer100
 }

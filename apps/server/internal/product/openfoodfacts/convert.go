@@ -6,6 +6,7 @@ import (
 	"math"
 	"strconv"
 	"strings"
+	"unicode"
 
 	"cumbre.app/server/internal/api"
 	"cumbre.app/server/internal/product"
@@ -113,9 +114,12 @@ func parseGrams(text scalar, maximum float64) *float64 {
 	return nil
 }
 
-// cleanText decodes HTML entities, collapses white space and keeps at most maxLength characters.
+// cleanText decodes HTML entities, collapses white space and control characters, and keeps at most maxLength characters.
 func cleanText(text string, maxLength int) string {
-	characters := []rune(strings.Join(strings.Fields(html.UnescapeString(text)), " "))
+	words := strings.FieldsFunc(html.UnescapeString(text), func(character rune) bool {
+		return unicode.IsSpace(character) || unicode.IsControl(character)
+	})
+	characters := []rune(strings.Join(words, " "))
 	return string(characters[:min(len(characters), maxLength)])
 }
 

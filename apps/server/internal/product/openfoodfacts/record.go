@@ -75,7 +75,10 @@ func parseJSONLine(line []byte) (record, error) {
 
 // newTabSeparatedParser finds the columns by name, because exports of different dates have different ones.
 func newTabSeparatedParser(header []byte) (lineParser, error) {
-	columns := strings.Split(string(header), "\t")
+	columns := strings.Split(strings.ToLower(string(header)), "\t")
+	for index, column := range columns {
+		columns[index] = strings.TrimSpace(column)
+	}
 	// Without one of these, products would be imported without their warnings.
 	for _, names := range [][]string{{"code"}, {"allergens_tags", "allergens"}, {"traces_tags"}, {"ingredients_text"}} {
 		if !slices.ContainsFunc(names, func(name string) bool { return slices.Contains(columns, name) }) {
