@@ -1,3 +1,5 @@
+const expoPreset = require('jest-expo/jest-preset');
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/apps/mobile/src/$1' };
 const roots = ['<rootDir>/apps/mobile/src', '<rootDir>/dev', '<rootDir>/tools'];
 
@@ -18,6 +20,10 @@ module.exports = {
       preset: 'jest-expo',
       roots,
       testMatch: ['**/*.test.tsx'],
+      // uuid ships only an ES module for React Native, so it joins the packages that the preset transforms.
+      transformIgnorePatterns: expoPreset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', '(?!(uuid|'),
+      ),
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/apps/mobile/src/testing/setupScreenTests.js'],

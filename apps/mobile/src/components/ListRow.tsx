@@ -70,7 +70,7 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactE
           value={value}
           onValueChange={onChange}
           trackColor={{ true: colors.primary, false: tones.neutral.solid }}
-          thumbColor={colors.onPrimary}
+          {...{ thumbColor: colors.onPrimary, activeThumbColor: colors.onPrimary }}
         />
       }
     />

@@ -9,10 +9,11 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const HEADER_HEIGHT = 64;
 const DISPLAY_MILLISECONDS = 3000;
 const EXTENDED_DISPLAY_MILLISECONDS = 6000;
 
-/** Shows the current toast at the top, where it covers neither the primary action nor the keyboard. */
+/** Shows the current toast below the header, clear of the back button, the primary action and the keyboard. */
 export function ToastHost(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -31,7 +32,7 @@ export function ToastHost(): ReactElement | null {
 
   if (!toast) return null;
   return (
-    <Animated.View entering={FadeInUp.duration(180)} style={[styles.toast, { top: insets.top + spacing.sm }]}>
+    <Animated.View entering={FadeInUp.duration(180)} style={[styles.toast, { top: insets.top + HEADER_HEIGHT }]}>
       <Icon
         name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
         tintColor={toast.isError ? chartColors.heart : chartColors.taper}
