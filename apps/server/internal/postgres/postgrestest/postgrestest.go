@@ -17,10 +17,15 @@ import (
 
 const defaultServerURL = "postgres://postgres:postgres@127.0.0.1:5432/postgres?sslmode=disable"
 
+// GetServerURL returns DATABASE_URL, or the address of a local server.
+func GetServerURL() string {
+	return cmp.Or(os.Getenv("DATABASE_URL"), defaultServerURL)
+}
+
 // NewDatabaseURL creates an empty database, which is dropped when the test ends, and returns its URL.
 func NewDatabaseURL(t testing.TB) string {
 	t.Helper()
-	serverURL := cmp.Or(os.Getenv("DATABASE_URL"), defaultServerURL)
+	serverURL := GetServerURL()
 	databaseURL, err := url.Parse(serverURL)
 	if err != nil {
 		t.Fatalf("parse DATABASE_URL: %v", err)
