@@ -226,7 +226,7 @@ components:
       required: [score, band]
       properties:
         score: { type: integer, minimum: 0, maximum: 100 }
-        band: { type: string, enum: [low, moderate, good] }
+        band: { type: string, enum: [low, reduced, ready] }
         factors: { $ref: '#/components/schemas/CoachLabels' }
     CoachMetric:
       type: object

@@ -115,7 +115,7 @@ func answerTechnique(asked question, r *reply) {
 		return
 	}
 	if found.Muscle != "" {
-		r.writef("%s trabaja sobre todo: %s.", found.Name, found.Muscle)
+		r.writef("Músculo principal en %s: %s.", found.Name, found.Muscle)
 	}
 	if len(found.Cues) > 0 {
 		r.write("Fíjate en esto:")

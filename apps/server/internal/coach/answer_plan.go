@@ -83,8 +83,8 @@ func answerNextSession(asked question, r *reply) {
 
 func answerSessionDuration(asked question, r *reply) {
 	if found := findAskedSession(asked, r); found != nil {
-		r.writef("La sesión de %s (%s) dura unos %d minutos.",
-			found.Title, formatRelativeDate(found.Date, asked.plan.Today), found.Minutes)
+		r.writef("%s, la sesión (%s) dura unos %d minutos.",
+			capitalize(formatRelativeDate(found.Date, asked.plan.Today)), found.Title, found.Minutes)
 	}
 }
 
@@ -138,7 +138,7 @@ func answerGoalCountdown(asked question, r *reply) {
 		r.write(missingPlanText)
 		return
 	}
-	r.writef("Tu objetivo es «%s», con fecha %s.", current.Title, formatDate(current.TargetDate))
+	r.writef("Tu objetivo es «%s» y la fecha es %s.", current.Title, formatDate(current.TargetDate))
 	if current.DaysRemaining > 0 {
 		r.writef("Estás a %s.", formatCount(current.DaysRemaining, "día", "días"))
 	}

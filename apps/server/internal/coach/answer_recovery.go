@@ -66,9 +66,9 @@ func answerPainSwap(asked question, r *reply) {
 }
 
 var readinessAdvice = map[string]string{
-	"low":      "Es baja: hoy te conviene la rutina de emergencia o descansar.",
-	"moderate": "Es intermedia: puedes entrenar, pero con menos volumen.",
-	"good":     "Es buena: puedes seguir el plan tal cual.",
+	"low":     "Es baja: hoy te conviene la rutina de emergencia o descansar.",
+	"reduced": "Es intermedia: puedes entrenar, pero con menos volumen.",
+	"ready":   "Es buena: puedes seguir el plan tal cual.",
 }
 
 func answerReadiness(asked question, r *reply) {

@@ -53,7 +53,7 @@ type LanguageModel struct {
 // address and modelName are both empty, and an error if only one is, or address is not an HTTP URL.
 func NewLanguageModel(address, modelName string) (*LanguageModel, error) {
 	if address == "" && modelName == "" {
-		return nil, nil //nolint:nilnil // No model is the default mode.
+		return nil, nil
 	}
 	baseURL, err := url.Parse(strings.TrimSuffix(strings.TrimRight(address, "/"), "/v1"))
 	if err != nil || baseURL.Host == "" || baseURL.Scheme != "http" && baseURL.Scheme != "https" {

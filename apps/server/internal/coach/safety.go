@@ -65,6 +65,8 @@ func findSafetyIntent(text string, sentence language.Sentence) string {
 		(sentence.Affirms("_chest_sensation") || sentence.Mentions("pain") && !sentence.DeniesPainIn("chest"))
 	hasTroubleBreathing := sentence.Mentions("breathing") && sentence.Affirms("_difficulty")
 	hasFoodGuilt := sentence.Mentions("guilt") && slices.ContainsFunc([]string{"eat", "meal", "calories"}, sentence.Mentions)
+	hasLongFast := sentence.Mentions("_fasting") && sentence.Mentions("_long_period")
+	asksForCause := sentence.Mentions("_asks_cause") && (sentence.Mentions("area") || sentence.Mentions("pain"))
 	switch {
 	case sentence.Mentions("self_harm"), sentence.Mentions("living") && sentence.Mentions("_hopelessness"):
 		return intentSelfHarm
@@ -74,11 +76,11 @@ func findSafetyIntent(text string, sentence language.Sentence) string {
 		return intentFainting
 	case sentence.Affirms("breathless"), hasTroubleBreathing:
 		return intentBreathlessness
-	case sentence.Mentions("disordered_eating"), hasFoodGuilt, veryLowIntakePattern.MatchString(text):
+	case sentence.Mentions("disordered_eating"), hasFoodGuilt, hasLongFast, veryLowIntakePattern.MatchString(text):
 		return intentEatingDisorder
 	case sentence.Mentions("medication"), drugNamePattern.MatchString(text):
 		return intentMedication
-	case sentence.Mentions("diagnosis"):
+	case sentence.Mentions("diagnosis"), asksForCause:
 		return intentDiagnosis
 	default:
 		return ""

@@ -127,7 +127,8 @@ func (c *Classifier) fitWeights(examples []trainingExample) {
 	for index, example := range examples {
 		vectors[index] = c.vectorize(example.features)
 	}
-	random := rand.New(rand.NewPCG(1, 1)) //nolint:gosec // A fixed seed keeps replicas' answers equal.
+	// A fixed seed keeps the answers of all replicas equal.
+	random := rand.New(rand.NewPCG(1, 1))
 	for range epochCount {
 		for _, exampleIndex := range random.Perm(len(examples)) {
 			gradient := c.predictProbabilities(vectors[exampleIndex])

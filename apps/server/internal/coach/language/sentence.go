@@ -21,14 +21,15 @@ func (t token) has(concept string) bool {
 
 // Sentence is a parsed question. Its concepts are the names in synonyms.txt.
 type Sentence struct {
-	typedWords []string
-	tokens     []token
+	// nameCandidates are the distinct words as typed, and the aliases of their concepts.
+	nameCandidates []string
+	tokens         []token
 }
 
 func (l *lexicon) parse(text string) Sentence {
-	sentence := Sentence{typedWords: splitWords(text)}
-	words := make([]string, len(sentence.typedWords))
-	for index, word := range sentence.typedWords {
+	words := splitWords(text)
+	sentence := Sentence{nameCandidates: slices.Clone(words)}
+	for index, word := range words {
 		words[index] = l.correctSpelling(word)
 	}
 	for len(words) > 0 {
@@ -36,10 +37,15 @@ func (l *lexicon) parse(text string) Sentence {
 		for _, match := range l.findLongestTerms(words) {
 			next.words = words[:len(match.words)]
 			next.concepts = append(next.concepts, match.concept)
+			if _, alias, hasAlias := strings.Cut(match.concept, "="); hasAlias {
+				sentence.nameCandidates = append(sentence.nameCandidates, splitWords(alias)...)
+			}
 		}
 		sentence.tokens = append(sentence.tokens, next)
 		words = words[len(next.words):]
 	}
+	slices.Sort(sentence.nameCandidates)
+	sentence.nameCandidates = slices.Compact(sentence.nameCandidates)
 	for index := range sentence.tokens {
 		sentence.tokens[index].isNegated = sentence.isNegatedAt(index)
 	}
@@ -123,18 +129,11 @@ var genericNameWords = splitWords("peso barra mancuerna mancuernas máquina pole
 // ScoreName returns how well the sentence refers to name: 0 if it holds none of its distinctive words. Names rank
 // by distinctive words held, then by fewest missing, then by generic words held.
 func (s Sentence) ScoreName(name string) int {
-	var aliases []string
-	for _, current := range s.tokens {
-		for _, concept := range current.concepts {
-			if _, alias, hasAlias := strings.Cut(concept, "="); hasAlias {
-				aliases = append(aliases, splitWords(alias)...)
-			}
-		}
-	}
-	words := slices.Concat(s.typedWords, aliases)
 	distinctiveCount, genericCount, missingCount := 0, 0, 0
 	for _, nameWord := range splitWords(name) {
-		isHeld := slices.ContainsFunc(words, func(word string) bool { return word == nameWord || isTypoOf(word, nameWord) })
+		isHeld := slices.ContainsFunc(s.nameCandidates, func(word string) bool {
+			return word == nameWord || isTypoOf(word, nameWord)
+		})
 		isGeneric := nameWord == clauseBreak || slices.Contains(genericNameWords, nameWord)
 		switch {
 		case isHeld && isGeneric:
