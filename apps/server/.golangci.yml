@@ -21,6 +21,10 @@ linters:
         - (*github.com/jackc/pgx/v5.Conn).Close
   exclusions:
     presets: [std-error-handling]
+    rules:
+      # The coach writes Spanish.
+      - path: internal/coach/
+        linters: [misspell]
 formatters:
   enable: [gofmt, goimports]
   settings:

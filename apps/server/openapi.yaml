@@ -960,7 +960,7 @@ components:
           maximum: 100
         band:
           type: string
-          enum: [low, moderate, good]
+          enum: [low, reduced, ready]
         factors:
           $ref: '#/components/schemas/CoachLabels'
     CoachMetric:
