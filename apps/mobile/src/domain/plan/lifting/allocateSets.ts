@@ -11,10 +11,12 @@ import type { SlotRole } from './templates';
 
 export const MIN_SETS_PER_EXERCISE = 2;
 const STANDARD_SET_COUNT = 3;
+/** The limit for an exercise whose muscle is below its weekly minimum. */
+const MAX_NEEDED_SET_COUNT = 4;
 const MAX_SET_COUNTS: Readonly<Record<Experience, Readonly<Record<SlotRole, number>>>> = {
   novice: { main: 3, compound: 3, accessory: 2 },
   intermediate: { main: 4, compound: 3, accessory: 3 },
-  advanced: { main: 5, compound: 4, accessory: 3 },
+  advanced: { main: 4, compound: 4, accessory: 3 },
 };
 
 interface SlotCandidate {
@@ -44,8 +46,8 @@ interface Week {
 export interface SetAllocation {
   /** Base-phase sets by session and slot, with 0 for a slot that is left out. */
   setCounts: number[][];
-  /** Whether the session length kept a major muscle below its weekly minimum. */
-  isTimeLimited: boolean;
+  /** Whether the days, the session length or the equipment kept a major muscle below its weekly minimum. */
+  isBelowMinimum: boolean;
 }
 
 function changeSetCount(week: Week, slot: Slot, change: number): void {
@@ -113,7 +115,7 @@ function removePushSurplus(week: Week): void {
       .reverse();
     const reducible = pushes.filter(({ setCount }) => setCount > MIN_SETS_PER_EXERCISE);
     const slot =
-      reducible.find(({ role }) => role !== 'main') ?? reducible[0] ?? pushes.find(({ role }) => role !== 'main');
+      reducible.find(({ role }) => role !== 'main') ?? pushes.find(({ role }) => role === 'accessory') ?? reducible[0] ?? pushes.find(({ role }) => role === 'compound');
     if (!slot) return;
     changeSetCount(week, slot, slot.setCount > MIN_SETS_PER_EXERCISE ? -1 : -slot.setCount);
   }
@@ -136,20 +138,21 @@ export function allocateSets(
     (getPullBalance(slot.exercise) >= 0 || week.pullBalance >= getNextChange(slot)) &&
     slot.credits.every(({ muscle, credit }) => week.muscleSets[muscle] + credit * getNextChange(slot) <= maxBaseSets);
   const isNeeded = (slot: Slot): boolean =>
-    slot.setCount <= MAX_SET_COUNTS[experience][slot.role] &&
+    slot.setCount < MAX_NEEDED_SET_COUNT &&
     slot.credits.some(({ muscle, credit }) => credit === 1 && week.muscleSets[muscle] < minWeeklySets);
   const grow = (canGrow: (slot: Slot) => boolean): void =>
     growSlots(week, sessionMinutes, (slot) => canGrow(slot) && isWithinLimits(slot));
 
   growSlots(week, sessionMinutes, (slot) => slot.role === 'main' && slot.setCount === 0);
   grow((slot) => slot.role === 'compound' && slot.setCount === 0);
-  grow((slot) => (slot.role === 'main' || getPullBalance(slot.exercise) > 0) && slot.setCount === 2);
+  grow((slot) => (slot.role === 'main' || getPullBalance(slot.exercise) > 0) && slot.setCount === MIN_SETS_PER_EXERCISE);
   grow((slot) => isNeeded(slot) && slot.setCount < STANDARD_SET_COUNT);
   grow(isNeeded);
   grow((slot) => slot.setCount === 0);
   grow((slot) => slot.setCount < MAX_SET_COUNTS[experience][slot.role]);
-  const isTimeLimited = week.sessions.flat().some((slot) => isNeeded(slot) && isWithinLimits(slot));
-  removePushSurplus(week);
+  grow((slot) => getPullBalance(slot.exercise) > 0 && slot.setCount < MAX_NEEDED_SET_COUNT && hasPushSurplus(week, PHASE_VOLUME_PERCENT.build));
+removePushSurplus(week);
+const isBelowMinimum = Object.values(week.muscleSets).some((setCount) => setCount < minWeeklySets);
 
-  return { setCounts: week.sessions.map((session) => session.map(({ setCount }) => setCount)), isTimeLimited };
+  return { setCounts: week.sessions.map((session) => session.map(({ setCount }) => setCount)), isBelowMinimum };
 }

@@ -142,7 +142,7 @@ function buildBaseWeek(context: LiftingContext): { sessions: FilledSession[]; no
   }));
 
   const notices: PlanNoticeCode[] = [];
-  if (allocation.isTimeLimited) notices.push('time_limits_volume');
+  if (allocation.isBelowMinimum) notices.push('time_limits_volume');
   if (isCapped) notices.push('novice_extra_days_cardio');
   return { sessions, notices };
 }

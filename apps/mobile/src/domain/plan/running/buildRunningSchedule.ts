@@ -22,6 +22,8 @@ import { buildStrengthBlocks } from './strengthBlock';
 import { planWeeklyVolumes, type WeekVolume } from './weeklyVolume';
 
 const MAX_HARD_PERCENT = 20;
+// The long run is never more than three times all the other runs of its week.
+const MAX_LONG_TO_SHORT_RATIO = 3;
 const NO_LONG_RUN_DAYS = 5;
 const NO_STRENGTH_DAYS = 5;
 const NO_QUALITY_DAYS = 2;
@@ -136,16 +138,18 @@ export function buildRunningSchedule(request: PlanRequest, weeks: readonly Basel
   const strengthBlocks = buildStrengthBlocks(request, runDays.easyWeekdays.length);
   const paces = calculateTrainingPaces(race);
   const context: RunningContext = { ...request, race, weeks, runDays, paces, strengthBlocks };
-  const volumes = planWeeklyVolumes(weeks, {
-    race,
-    targetLongRunMinutes: RACE_PROFILES[race.distance].longestRunMinutes[athlete.experience],
-    qualityRunCount: runDays.qualityWeekdays.length,
-    shortRunLimits: [
+  const shortRunLimits = [
       ...runDays.qualityWeekdays.map(() => goal.sessionMinutes),
       ...runDays.easyWeekdays.map((_, index) =>
         Math.floor(goal.sessionMinutes - calculateExerciseMinutes(strengthBlocks.build[index] ?? [])),
       ),
-    ],
+    ];
+  const supportedLongRunMinutes = MAX_LONG_TO_SHORT_RATIO * sumBy(shortRunLimits, (limit) => limit);
+  const volumes = planWeeklyVolumes(weeks,  {
+    race,
+    targetLongRunMinutes: Math.min(RACE_PROFILES[race.distance].longestRunMinutes[athlete.experience], supportedLongRunMinutes),
+    qualityRunCount: runDays.qualityWeekdays.length,
+    shortRunLimits,
   });
   const sessions = volumes.flatMap((volume) => buildWeekSessions(context, volume));
 

@@ -10,7 +10,7 @@ const RECOVERY_WEEK_PERCENT = 80;
 const FIRST_RUN_MINUTES = 15;
 const FIRST_LONG_RUN_MINUTES = 20;
 const MIN_RUN_MINUTES = 10;
-/** The long run's largest share of a week, by the number of other runs. */
+/** The long run's usual largest share of a week, by the number of other runs. */
 const MAX_LONG_RUN_PERCENTS = [100, 70, 60, 55, 50, 45];
 const MAX_SHORT_RUN_PERCENT_OF_LONG = 85;
 // After the base phase, a quality run needs more time than an easy one to hold its warm-up and repeats.
@@ -55,9 +55,10 @@ function shareMinutes(totalMinutes: number, runs: readonly { limit: number; weig
 
 function splitWeek(week: BaselineWeek, totalMinutes: number, longLimit: number, limits: VolumeLimits): WeekVolume {
   const { shortRunLimits, qualityRunCount } = limits;
-  const longRunMinutes = Math.min(
-    longLimit,
-    takePercent(totalMinutes, MAX_LONG_RUN_PERCENTS[shortRunLimits.length] ?? 100),
+  const usualShare = takePercent(totalMinutes, MAX_LONG_RUN_PERCENTS[shortRunLimits.length] ?? 100);
+  const longRunMinutes = Math.min(longLimit,
+    // The long run also takes the minutes that the session length denies the other runs.
+    Math.max(usualShare, totalMinutes - sumMinutes(shortRunLimits)),
     Math.max(MIN_RUN_MINUTES, totalMinutes - shortRunLimits.length * MIN_RUN_MINUTES),
   );
   const shortLimit = Math.max(MIN_RUN_MINUTES, takePercent(longRunMinutes, MAX_SHORT_RUN_PERCENT_OF_LONG));
@@ -110,25 +111,26 @@ export function planWeeklyVolumes(calendarWeeks: readonly BaselineWeek[], limits
     peakWeeks.length >= STEP_BACK.minPeakWeeks && targetLongRunMinutes >= STEP_BACK.minLongRunMinutes;
   const stepBackWeeks = hasStepBacks ? peakWeeks.filter((_, index) => (peakWeeks.length - index) % 2 === 0) : [];
   // The first week, and any week that began before the runner reported their fitness, stays at the starting level.
-  const growthWeeks = weeks
-    .filter(({ week, startDate }) => week > 1 && startDate > (race.reportedDate ?? ''))
+  const isStarting = ({ week, startDate }: BaselineWeek): boolean => week <= 1 || startDate <= (race.reportedDate ?? '');
+const growthWeeks = weeks
+    .filter((week) => !isStarting(week))
     .filter((week) => week.phase !== 'taper' && !week.isRecovery && !stepBackWeeks.includes(week));
 
   let reference = firstMinutes;
   let highestMinutes = 0;
-  let highestLongRun = firstLongRun;
+  let highestLongRun = 0;
   return weeks.map((week, index) => {
     const phasePercent = PHASE_VOLUME_PERCENT[week.phase];
-    const maxMinutes = highestMinutes === 0 ? firstMinutes : takePercent(highestMinutes, MAX_WEEKLY_GROWTH_PERCENT);
+    const maxMinutes = isStarting(week) ? firstMinutes : takePercent(highestMinutes, MAX_WEEKLY_GROWTH_PERCENT);
     const progress = (growthWeeks.indexOf(week) + 1) / growthWeeks.length;
-    let longLimit = highestLongRun;
+    let longLimit = highestLongRun || firstLongRun;
 
     if (progress > 0) {
       const plannedReference = firstMinutes + (lastReference - firstMinutes) * progress;
       const maxReference = Math.min((reference * MAX_WEEKLY_GROWTH_PERCENT) / 100, (maxMinutes * 100) / phasePercent);
       reference = Math.min(plannedReference, maxReference);
       const plannedLongRun = Math.round(firstLongRun + (targetLongRunMinutes - firstLongRun) * progress);
-      longLimit = Math.min(plannedLongRun, highestLongRun + MAX_LONG_RUN_GROWTH_MINUTES);
+      longLimit = Math.min(plannedLongRun, longLimit + MAX_LONG_RUN_GROWTH_MINUTES);
     }
 
     let totalMinutes = Math.min(maxMinutes, Math.round((reference * phasePercent) / 100));
