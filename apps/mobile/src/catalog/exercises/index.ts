@@ -11,7 +11,17 @@ import { SHOULDER_EXERCISES } from './shoulder';
 import { TRUNK_EXERCISES } from './trunk';
 
 /** Within a movement pattern, a plan prefers the exercise that is listed first. */
-export const EXERCISES: readonly Exercise[] = [...KNEE_DOMINANT_EXERCISES,...HIP_DOMINANT_EXERCISES,...LEG_ISOLATION_EXERCISES,...CHEST_EXERCISES,...SHOULDER_EXERCISES,...BACK_EXERCISES,...ARM_EXERCISES,...TRUNK_EXERCISES,...CARDIO_EXERCISES,];
+export const EXERCISES: readonly Exercise[] = [
+  ...KNEE_DOMINANT_EXERCISES,
+  ...HIP_DOMINANT_EXERCISES,
+  ...LEG_ISOLATION_EXERCISES,
+  ...CHEST_EXERCISES,
+  ...SHOULDER_EXERCISES,
+  ...BACK_EXERCISES,
+  ...ARM_EXERCISES,
+  ...TRUNK_EXERCISES,
+  ...CARDIO_EXERCISES,
+];
 
 export const EXERCISE_CATALOG: ExerciseCatalog = new Map(EXERCISES.map((exercise) => [exercise.id, exercise]));
 

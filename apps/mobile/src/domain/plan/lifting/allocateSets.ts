@@ -115,7 +115,10 @@ function removePushSurplus(week: Week): void {
       .reverse();
     const reducible = pushes.filter(({ setCount }) => setCount > MIN_SETS_PER_EXERCISE);
     const slot =
-      reducible.find(({ role }) => role !== 'main') ?? pushes.find(({ role }) => role === 'accessory') ?? reducible[0] ?? pushes.find(({ role }) => role === 'compound');
+      reducible.find(({ role }) => role !== 'main') ??
+      pushes.find(({ role }) => role === 'accessory') ??
+      reducible[0] ??
+      pushes.find(({ role }) => role === 'compound');
     if (!slot) return;
     changeSetCount(week, slot, slot.setCount > MIN_SETS_PER_EXERCISE ? -1 : -slot.setCount);
   }
@@ -145,14 +148,21 @@ export function allocateSets(
 
   growSlots(week, sessionMinutes, (slot) => slot.role === 'main' && slot.setCount === 0);
   grow((slot) => slot.role === 'compound' && slot.setCount === 0);
-  grow((slot) => (slot.role === 'main' || getPullBalance(slot.exercise) > 0) && slot.setCount === MIN_SETS_PER_EXERCISE);
+  grow(
+    (slot) => (slot.role === 'main' || getPullBalance(slot.exercise) > 0) && slot.setCount === MIN_SETS_PER_EXERCISE,
+  );
   grow((slot) => isNeeded(slot) && slot.setCount < STANDARD_SET_COUNT);
   grow(isNeeded);
   grow((slot) => slot.setCount === 0);
   grow((slot) => slot.setCount < MAX_SET_COUNTS[experience][slot.role]);
-  grow((slot) => getPullBalance(slot.exercise) > 0 && slot.setCount < MAX_NEEDED_SET_COUNT && hasPushSurplus(week, PHASE_VOLUME_PERCENT.build));
-removePushSurplus(week);
-const isBelowMinimum = Object.values(week.muscleSets).some((setCount) => setCount < minWeeklySets);
+  grow(
+    (slot) =>
+      getPullBalance(slot.exercise) > 0 &&
+      slot.setCount < MAX_NEEDED_SET_COUNT &&
+      hasPushSurplus(week, PHASE_VOLUME_PERCENT.build),
+  );
+  removePushSurplus(week);
+  const isBelowMinimum = Object.values(week.muscleSets).some((setCount) => setCount < minWeeklySets);
 
   return { setCounts: week.sessions.map((session) => session.map(({ setCount }) => setCount)), isBelowMinimum };
 }

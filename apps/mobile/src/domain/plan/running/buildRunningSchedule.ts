@@ -139,15 +139,18 @@ export function buildRunningSchedule(request: PlanRequest, weeks: readonly Basel
   const paces = calculateTrainingPaces(race);
   const context: RunningContext = { ...request, race, weeks, runDays, paces, strengthBlocks };
   const shortRunLimits = [
-      ...runDays.qualityWeekdays.map(() => goal.sessionMinutes),
-      ...runDays.easyWeekdays.map((_, index) =>
-        Math.floor(goal.sessionMinutes - calculateExerciseMinutes(strengthBlocks.build[index] ?? [])),
-      ),
-    ];
+    ...runDays.qualityWeekdays.map(() => goal.sessionMinutes),
+    ...runDays.easyWeekdays.map((_, index) =>
+      Math.floor(goal.sessionMinutes - calculateExerciseMinutes(strengthBlocks.build[index] ?? [])),
+    ),
+  ];
   const supportedLongRunMinutes = MAX_LONG_TO_SHORT_RATIO * sumBy(shortRunLimits, (limit) => limit);
-  const volumes = planWeeklyVolumes(weeks,  {
+  const volumes = planWeeklyVolumes(weeks, {
     race,
-    targetLongRunMinutes: Math.min(RACE_PROFILES[race.distance].longestRunMinutes[athlete.experience], supportedLongRunMinutes),
+    targetLongRunMinutes: Math.min(
+      RACE_PROFILES[race.distance].longestRunMinutes[athlete.experience],
+      supportedLongRunMinutes,
+    ),
     qualityRunCount: runDays.qualityWeekdays.length,
     shortRunLimits,
   });

@@ -56,7 +56,8 @@ function shareMinutes(totalMinutes: number, runs: readonly { limit: number; weig
 function splitWeek(week: BaselineWeek, totalMinutes: number, longLimit: number, limits: VolumeLimits): WeekVolume {
   const { shortRunLimits, qualityRunCount } = limits;
   const usualShare = takePercent(totalMinutes, MAX_LONG_RUN_PERCENTS[shortRunLimits.length] ?? 100);
-  const longRunMinutes = Math.min(longLimit,
+  const longRunMinutes = Math.min(
+    longLimit,
     // The long run also takes the minutes that the session length denies the other runs.
     Math.max(usualShare, totalMinutes - sumMinutes(shortRunLimits)),
     Math.max(MIN_RUN_MINUTES, totalMinutes - shortRunLimits.length * MIN_RUN_MINUTES),
@@ -111,8 +112,9 @@ export function planWeeklyVolumes(calendarWeeks: readonly BaselineWeek[], limits
     peakWeeks.length >= STEP_BACK.minPeakWeeks && targetLongRunMinutes >= STEP_BACK.minLongRunMinutes;
   const stepBackWeeks = hasStepBacks ? peakWeeks.filter((_, index) => (peakWeeks.length - index) % 2 === 0) : [];
   // The first week, and any week that began before the runner reported their fitness, stays at the starting level.
-  const isStarting = ({ week, startDate }: BaselineWeek): boolean => week <= 1 || startDate <= (race.reportedDate ?? '');
-const growthWeeks = weeks
+  const isStarting = ({ week, startDate }: BaselineWeek): boolean =>
+    week <= 1 || startDate <= (race.reportedDate ?? '');
+  const growthWeeks = weeks
     .filter((week) => !isStarting(week))
     .filter((week) => week.phase !== 'taper' && !week.isRecovery && !stepBackWeeks.includes(week));
 
