@@ -100,6 +100,7 @@ components:
         date: { type: string, format: date }
         before: { $ref: '#/components/schemas/EnduranceBlock' }
         after: { $ref: '#/components/schemas/EnduranceBlock' }
+        titleCode: { $ref: '#/components/schemas/SessionTitleCode' } # The new title of a session that loses its run.
     RoutineChange:
       description: Replaces a session with the emergency routine, or adds one when before is absent.
       type: object
@@ -119,6 +120,7 @@ components:
         exerciseId: { $ref: '#/components/schemas/ExerciseId' }
         startDate: { type: string, format: date }
         reason: { $ref: '#/components/schemas/LoadReason' }
+        performedLoad: { $ref: '#/components/schemas/Weight' } # The lowest load used, which a suggestion starts from.
         before: { $ref: '#/components/schemas/WorkingLoad' }
         after: { $ref: '#/components/schemas/WorkingLoad' }
     PlanChange:

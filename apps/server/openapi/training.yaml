@@ -120,7 +120,7 @@ components:
             createdAt: { type: string, format: date-time }
     SwapScope: { type: string, enum: [session, from_now_on] }
     ExerciseSwap:
-      description: A manual swap, with the date of the session that it was made in.
+      description: A manual swap, dated the day it was made.
       allOf:
         - $ref: '#/components/schemas/RecordFields'
         - $ref: '#/components/schemas/SessionRecordFields'

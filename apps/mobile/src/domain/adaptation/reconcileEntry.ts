@@ -1,0 +1,132 @@
+import isEqual from 'fast-deep-equal';
+
+import type { AdjustmentRule, PlanChange, TriggerData, TriggerSource } from '@/api/schema.gen';
+
+import { sortBy } from '../collections';
+import { createNaturalId } from '../recordId';
+import { isReversal, type Entry } from './activeEntries';
+import { isSessionChange } from './AdjustedPlan';
+import { createSource, type RuleInput, type RuleResult, type RuleScope } from './rule';
+import { RULESET_VERSION } from './thresholds';
+import type { TrainingHistory } from './TrainingHistory';
+import { findWeek } from './weeks';
+
+/** Returns `value` as a read from the database would: without undefined properties. */
+function toStoredForm<Value>(value: Value): Value {
+  return JSON.parse(JSON.stringify(value)) as Value;
+}
+
+function toCanonicalJson(value: unknown): string {
+  return JSON.stringify(value, (_key, item: unknown) =>
+    item && typeof item === 'object' && !Array.isArray(item)
+      ? Object.fromEntries(sortBy(Object.entries(item), ([key]) => key))
+      : item,
+  );
+}
+
+function isForStartedSession(change: PlanChange, history: TrainingHistory): boolean {
+  return isSessionChange(change) && history.getLog(change.sessionId) !== undefined;
+}
+
+/** Returns the parts of an entry in which a difference is a reason for a revision. */
+function selectComparedValues(
+  planChanges: readonly PlanChange[],
+  sources: readonly TriggerSource[],
+  facts: TriggerData['facts'],
+  history: TrainingHistory,
+): unknown {
+  return toStoredForm({
+    // A change's date only labels its session, so moving the session revises no other entry.
+    planChanges: planChanges
+      .filter((change) => !isForStartedSession(change, history))
+      .map((change) => ({ ...change, date: undefined })),
+    causes: sources.filter(({ role }) => role === 'cause').map(({ id, values }) => [id, values]),
+    facts,
+  });
+}
+
+function matchesEntry(result: RuleResult | null, entry: Entry | undefined, history: TrainingHistory): boolean {
+  if (!entry || isReversal(entry)) return result === null;
+  if (!result) return false;
+  return isEqual(
+    selectComparedValues(result.planChanges, result.causes, result.facts ?? {}, history),
+    selectComparedValues(entry.planChanges, entry.triggerData.sources, entry.triggerData.facts, history),
+  );
+}
+
+/** Whether this phone knows everything that the writer of `entry` knew. Otherwise two phones would alternate. */
+function canRevise({ rulesetVersion, triggerData }: Entry, { history, today }: RuleInput): boolean {
+  if (rulesetVersion > RULESET_VERSION || (triggerData.causeDate ?? today) > today) return false;
+  return triggerData.sources.every(
+    ({ entityType, id, updatedAt }) => (history.findVersion(entityType, id)?.updatedAt ?? '') >= updatedAt,
+  );
+}
+
+/** Cites the sources of `entry` again as context, at this phone's versions, tombstones included. */
+function citeAgain(entry: Entry | undefined, history: TrainingHistory): TriggerSource[] {
+  return (entry?.triggerData.sources ?? []).flatMap(({ entityType, id }) => {
+    const record = history.findVersion(entityType, id);
+    return record ? [createSource('context', entityType, record)] : [];
+  });
+}
+
+function createReversal(entry: Entry, history: TrainingHistory): RuleResult {
+  const causeVersions = entry.triggerData.sources
+    .filter(({ role }) => role === 'cause')
+    .map((source) => ({ source, record: history.findVersion(source.entityType, source.id) }));
+  const isDeleted = causeVersions.some(({ record }) => record?.deletedAt);
+  const isEdited = causeVersions.some(({ source, record }) => record?.updatedAt !== source.updatedAt);
+  const cause = isDeleted ? 'record_deleted' : isEdited ? 'record_edited' : 'plan_changed';
+  return {
+    planChanges: [],
+    causes: [],
+    thresholds: entry.triggerData.thresholds,
+    causeDate: entry.triggerData.causeDate,
+    evidenceRef: entry.evidenceRef,
+    explain: () => ({ code: 'reversed', parameters: { cause } }),
+  };
+}
+
+function mergeSources(causes: readonly TriggerSource[], context: readonly TriggerSource[]): TriggerSource[] {
+  const contextById = new Map(context.map((source) => [source.id, source]));
+  for (const { id } of causes) contextById.delete(id);
+  return [...causes, ...sortBy([...contextById.values()], ({ id }) => id)];
+}
+
+/**
+ * Compares what `scope` evaluates to with its active entry, and returns the revision to append, or null if there is
+ * none. A revision keeps the previous one's changes for started sessions and takes the new ones for the others.
+ */
+export function reconcileEntry(rule: AdjustmentRule, scope: RuleScope, input: RuleInput, now: string): Entry | null {
+  const { plan, history } = input;
+  const previous = input.entries[rule].get(scope.scopeKey);
+  const evaluated = scope.evaluate();
+  if (matchesEntry(evaluated, previous, history) || (previous && !canRevise(previous, input))) return null;
+
+  const result = evaluated ?? createReversal(previous as Entry, history);
+  const planChanges = [
+    ...(previous?.planChanges ?? []).filter((change) => isForStartedSession(change, history)),
+    ...result.planChanges.filter((change) => !isForStartedSession(change, history)),
+  ];
+  const context = [...(scope.listContext?.() ?? []), ...citeAgain(previous, history)];
+  const fields = toStoredForm({
+    goalId: plan.baseline.goalId,
+    week: findWeek(plan.baseline.weeks, scope.scopeDate).week,
+    rule,
+    scopeKey: scope.scopeKey,
+    scopeDate: scope.scopeDate,
+    scopeTime: scope.scopeTime,
+    revision: (previous?.revision ?? 0) + 1,
+    rulesetVersion: RULESET_VERSION,
+    planChanges,
+    triggerData: {
+      thresholds: result.thresholds ?? {},
+      facts: result.facts ?? {},
+      sources: mergeSources(result.causes, context),
+      causeDate: result.causeDate,
+    },
+    explanation: result.explain(planChanges),
+    evidenceRef: result.evidenceRef,
+  });
+  return { id: createNaturalId('adjustment', toCanonicalJson(fields)), ...fields, createdAt: now };
+}
