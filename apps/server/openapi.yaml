@@ -241,7 +241,9 @@ components:
           $ref: '#/components/schemas/EnduranceBlock'
         after:
           $ref: '#/components/schemas/EnduranceBlock'
-    RoutineChange:
+        titleCode:
+          $ref: '#/components/schemas/SessionTitleCode'
+    RoutineChange: # The new title of a session that loses its run.
       description: Replaces a session with the emergency routine, or adds one when before is absent.
       type: object
       required: [type, sessionId, date, after]
@@ -273,7 +275,9 @@ components:
           format: date
         reason:
           $ref: '#/components/schemas/LoadReason'
-        before:
+        performedLoad:
+          $ref: '#/components/schemas/Weight'
+        before: # The lowest load used, which a suggestion starts from.
           $ref: '#/components/schemas/WorkingLoad'
         after:
           $ref: '#/components/schemas/WorkingLoad'
@@ -2149,7 +2153,7 @@ components:
       type: string
       enum: [session, from_now_on]
     ExerciseSwap:
-      description: A manual swap, with the date of the session that it was made in.
+      description: A manual swap, dated the day it was made.
       allOf:
         - $ref: '#/components/schemas/RecordFields'
         - $ref: '#/components/schemas/SessionRecordFields'

@@ -47,3 +47,7 @@ export function getWeekStart(date: CalendarDate): CalendarDate {
 export function listDates(startDate: CalendarDate, endDate: CalendarDate): CalendarDate[] {
   return Array.from({ length: countDaysBetween(startDate, endDate) + 1 }, (_, index) => addDays(startDate, index));
 }
+
+export function findEarliestDate(first: CalendarDate, ...others: readonly CalendarDate[]): CalendarDate {
+  return others.reduce((earliest, date) => (date < earliest ? date : earliest), first);
+}

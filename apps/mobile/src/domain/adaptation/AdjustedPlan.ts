@@ -152,17 +152,15 @@ export class AdjustedPlan {
   }
 
   private selectBaseline(baseline: PlanBaseline): void {
-    const sessions = baseline.sessions.map(
-      (content): AdjustedSession => ({
-        id: createSessionId(baseline.goalId, content.date),
-        originalDate: content.date,
-        baseline: content,
-        adjustmentIds: [],
-        date: content.date,
-        availability: 'planned',
-        content,
-      }),
-    );
+    const sessions = baseline.sessions.map((content): AdjustedSession => ({
+      id: createSessionId(baseline.goalId, content.date),
+      originalDate: content.date,
+      baseline: content,
+      adjustmentIds: [],
+      date: content.date,
+      availability: 'planned',
+      content,
+    }));
     this.baseline = baseline;
     this.sessionsById = new Map(sessions.map((session) => [session.id, session]));
     this.sessionsByWeek = groupBy(sessions, (session) => findWeek(baseline.weeks, session.originalDate).week);

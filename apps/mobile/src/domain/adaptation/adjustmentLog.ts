@@ -12,7 +12,9 @@ function listWeekNumbers(adjustment: Adjustment, weeks: readonly BaselineWeek[])
   const { explanation, scopeDate, planChanges } = adjustment;
   // A break is dated by its last session, but its entry is about the week of the return.
   const mainDate = explanation.code === 'detraining' ? explanation.parameters.weekStartDate : scopeDate;
-  const sessionDates = planChanges.filter(isSessionChange).map(({ sessionId }) => parseSessionId(sessionId).originalDate);
+  const sessionDates = planChanges
+    .filter(isSessionChange)
+    .map(({ sessionId }) => parseSessionId(sessionId).originalDate);
   const weekNumbers = new Set([mainDate, ...sessionDates].map((date) => findWeek(weeks, date).week));
   return [...weekNumbers].sort((first, second) => first - second);
 }

@@ -2,6 +2,7 @@ import type { Adjustment, BaselineWeek, Goal, Prescription, SessionLog } from '@
 
 import type { CalendarDate } from '../calendar';
 import { groupBy, sortBy, sumBy } from '../collections';
+import { countSets } from '../plan/sessionDuration';
 import { applyAdjustments, isRestDay, type AdjustedPlan, type AdjustedSession } from './AdjustedPlan';
 import type { PlanSession, PlanView, PlanWeek, SessionStatus } from './planView';
 import { resolvePrescription } from './resolvePrescription';
@@ -10,7 +11,7 @@ import { findPause } from './rules/reschedule';
 import { parseSessionId } from './sessionId';
 import { READINESS_CUT_PERCENT } from './thresholds';
 import type { TrainingHistory } from './TrainingHistory';
-import { countEnduranceMinutes, countSets } from './volumeChanges';
+import { countEnduranceMinutes } from './volumeChanges';
 import { findWeek } from './weeks';
 
 export interface PlanViewInput {
@@ -39,17 +40,15 @@ function getReadinessApplied(adjustments: readonly Adjustment[]): number {
 function listAllSessions(plan: AdjustedPlan, history: TrainingHistory): AdjustedSession[] {
   const unlistedSessions = history.logs
     .filter(({ sessionId }) => !plan.getSession(sessionId))
-    .map(
-      ({ sessionId: id, date, prescription: content }): AdjustedSession => ({
-        id,
-        originalDate: parseSessionId(id).originalDate,
-        baseline: null,
-        adjustmentIds: [],
-        date,
-        availability: 'planned',
-        content,
-      }),
-    );
+    .map(({ sessionId: id, date, prescription: content }): AdjustedSession => ({
+      id,
+      originalDate: parseSessionId(id).originalDate,
+      baseline: null,
+      adjustmentIds: [],
+      date,
+      availability: 'planned',
+      content,
+    }));
   return [...plan.listSessions(), ...unlistedSessions];
 }
 
@@ -81,7 +80,9 @@ function createSessionPresenter(plan: AdjustedPlan, input: PlanViewInput): (sess
 
 function findReduction(sessions: readonly PlanSession[]): Adjustment | null {
   const adjustments = sessions.flatMap((session) => session.adjustments);
-  return adjustments.find(({ explanation: { code } }) => code === 'detraining' || code.startsWith('volume_down')) ?? null;
+  return (
+    adjustments.find(({ explanation: { code } }) => code === 'detraining' || code.startsWith('volume_down')) ?? null
+  );
 }
 
 function buildWeek(week: BaselineWeek, sessions: PlanSession[]): PlanWeek {
@@ -92,8 +93,8 @@ function buildWeek(week: BaselineWeek, sessions: PlanSession[]): PlanWeek {
   return {
     ...week,
     sessions,
-    baselineSetCount: sumBy(baselines, countSets),
-    setCount: sumBy(prescriptions, countSets),
+    baselineSetCount: sumBy(baselines, ({ exercises }) => countSets(exercises)),
+    setCount: sumBy(prescriptions, ({ exercises }) => countSets(exercises)),
     baselineMinutes: sumBy(baselines, countEnduranceMinutes),
     minutes: sumBy(prescriptions, countEnduranceMinutes),
     reduction: findReduction(sessions),

@@ -59,7 +59,14 @@ function listScopes(rule: AdjustmentRule, input: RuleInput): RuleScope[] {
 }
 
 /** Evaluates every rule in order on one goal's records, and returns the entries to append to its log. */
-export function evaluateRules({ records, adjustments, catalog, today, now, unchangedBefore }: EvaluationInput): Entry[] {
+export function evaluateRules({
+  records,
+  adjustments,
+  catalog,
+  today,
+  now,
+  unchangedBefore,
+}: EvaluationInput): Entry[] {
   const history = new TrainingHistory(records);
   const plan = new AdjustedPlan(history.listRecords('planBaseline'));
   const entries = indexActiveEntries(adjustments);

@@ -42,7 +42,8 @@ export function raiseWorkingLoad(
     if (raised.value > load.value) return { reason: 'raised', after: { ...current, load: raised } };
   }
   const targetIncrease = Math.min(current.targetIncrease + TARGET_INCREMENTS[measure], maxTarget - baseTarget);
-  if (targetIncrease > current.targetIncrease) return { reason: 'target_raised', after: { ...current, targetIncrease } };
+  if (targetIncrease > current.targetIncrease)
+    return { reason: 'target_raised', after: { ...current, targetIncrease } };
   if (!load || !step) {
     return { reason: exercise.harderVariationId ? 'harder_variation' : 'held_at_maximum', after: current };
   }

@@ -11,6 +11,7 @@ export function listMoveDates(plan: PlanView, session: PlanSession, today: Calen
   );
   const { originalDate } = session;
   return listDates(addDays(originalDate, -MAX_MOVE_DAY_COUNT), addDays(originalDate, MAX_MOVE_DAY_COUNT)).filter(
-    (date) => date >= today && date <= plan.goal.targetDate && !occupiedDates.has(date) && !findPause(plan.pauses, date),
+    (date) =>
+      date >= today && date <= plan.goal.targetDate && !occupiedDates.has(date) && !findPause(plan.pauses, date),
   );
 }

@@ -28,6 +28,11 @@ function isForStartedSession(change: PlanChange, history: TrainingHistory): bool
   return isSessionChange(change) && history.getLog(change.sessionId) !== undefined;
 }
 
+/** Drops the fields that only label a change, so that moving a session or swapping an exercise revises no cut. */
+function omitLabels(change: PlanChange): object {
+  return change.type === 'load' ? change : { ...change, date: undefined, exerciseId: undefined };
+}
+
 /** Returns the parts of an entry in which a difference is a reason for a revision. */
 function selectComparedValues(
   planChanges: readonly PlanChange[],
@@ -36,10 +41,7 @@ function selectComparedValues(
   history: TrainingHistory,
 ): unknown {
   return toStoredForm({
-    // A change's date only labels its session, so moving the session revises no other entry.
-    planChanges: planChanges
-      .filter((change) => !isForStartedSession(change, history))
-      .map((change) => ({ ...change, date: undefined })),
+    planChanges: planChanges.filter((change) => !isForStartedSession(change, history)).map(omitLabels),
     causes: sources.filter(({ role }) => role === 'cause').map(({ id, values }) => [id, values]),
     facts,
   });

@@ -1,7 +1,13 @@
 import type { PrescribedExercise, Prescription } from '@/api/schema.gen';
 
 import { convertLoadForReps, scaleLoad } from '../plan/loadArithmetic';
-import { getSlotId, type AdjustedPlan, type AdjustedSession, type AdjustedSlot, type ResolvedLoad } from './AdjustedPlan';
+import {
+  getSlotId,
+  type AdjustedPlan,
+  type AdjustedSession,
+  type AdjustedSlot,
+  type ResolvedLoad,
+} from './AdjustedPlan';
 
 /** Fills a slot with its exercise's working load, converted to the slot's rep target and percentage. */
 export function resolveExercise(slot: AdjustedSlot, resolvedLoad: ResolvedLoad | undefined): PrescribedExercise {
@@ -15,7 +21,8 @@ export function resolveExercise(slot: AdjustedSlot, resolvedLoad: ResolvedLoad |
 
   const { load, step } = workingLoad;
   if (load && step) {
-    const heavyLoad = slot.measure === 'reps' ? convertLoadForReps(load, workingLoad.baseTarget, slot.target, step) : load;
+    const heavyLoad =
+      slot.measure === 'reps' ? convertLoadForReps(load, workingLoad.baseTarget, slot.target, step) : load;
     exercise.load = slot.loadPercent ? scaleLoad(heavyLoad, slot.loadPercent, 100, step) : heavyLoad;
   }
   return exercise;

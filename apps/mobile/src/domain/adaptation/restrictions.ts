@@ -60,7 +60,12 @@ export function listRestrictions(episodes: readonly PainEpisode[], date: Calenda
     const evaluationAreas = listEvaluationAreas(episodes, episode);
     for (const area of episode.record.painAreas) {
       const startDate = restrictions.get(area)?.startDate ?? episode.record.date;
-      restrictions.set(area, { area, startDate, endDate: episode.endDate, needsEvaluation: evaluationAreas.includes(area) });
+      restrictions.set(area, {
+        area,
+        startDate,
+        endDate: episode.endDate,
+        needsEvaluation: evaluationAreas.includes(area),
+      });
     }
   }
   return [...restrictions.values()];

@@ -12,7 +12,7 @@ import type { CalendarDate } from '../calendar';
 import type { ExerciseCatalog } from '../exercise';
 import type { Entry, EntryScope } from './activeEntries';
 import type { AdjustedPlan } from './AdjustedPlan';
-import type { SourceRecord, SourceType, TrainingHistory } from './TrainingHistory';
+import type { SourceType, TrainingHistory } from './TrainingHistory';
 
 export interface RuleInput {
   /** The baseline with every earlier rule and scope applied. Rules only read it. */
@@ -62,10 +62,10 @@ export function createSource(
 }
 
 /** Cites `record` as a cause, with the values of `fields`. */
-export function citeCause<Type extends SourceType>(
-  entityType: Type,
-  record: SourceRecord<Type>,
-  fields: readonly (keyof SourceRecord<Type> & string)[],
+export function citeCause<Row extends RecordFields>(
+  entityType: SourceType,
+  record: Row,
+  fields: readonly (keyof Row & string)[],
 ): TriggerSource {
   const values: TriggerSource['values'] = {};
   for (const field of fields) values[field] = record[field];

@@ -15,10 +15,11 @@ import {
   type ExerciseCatalog,
 } from '../exercise';
 import { isRun } from '../plan/endurance';
+import { createExerciseSlot, type TargetRange } from '../plan/exerciseSlot';
 import { estimateFirstLoad } from '../plan/firstLoad';
 import { getSlotId, type AdjustedSession, type AdjustedSlot } from './AdjustedPlan';
 
-const DEFAULT_RANGES = { reps: { target: 8, maxTarget: 12 }, seconds: { target: 30, maxTarget: 60 } } as const;
+const ACCESSORY_REPS: TargetRange = [8, 12];
 /** Fewer reps than this suit only a barbell lift. */
 const MIN_ACCESSORY_REP_COUNT = 6;
 
@@ -35,7 +36,11 @@ export function listExerciseIds({ exercises, endurance }: SessionContent): strin
 }
 
 /** Whether `candidate` can stand in for `exercise`. Cardio replaces only cardio. */
-export function isAllowedSubstitute(exercise: Exercise, candidate: Exercise, constraints: SubstituteConstraints): boolean {
+export function isAllowedSubstitute(
+  exercise: Exercise,
+  candidate: Exercise,
+  constraints: SubstituteConstraints,
+): boolean {
   return (
     (candidate.measure === 'cardio') === (exercise.measure === 'cardio') &&
     !constraints.usedIds.includes(candidate.id) &&
@@ -59,25 +64,20 @@ export function findUnrelatedSubstitute(exercise: Exercise, constraints: Substit
   );
   const usedMuscles = constraints.usedIds.map((id) => constraints.catalog.get(id)?.primaryMuscle);
   const preferred = candidates.filter(
-    (other) => other.suitedExperience.includes(constraints.athlete.experience) && !usedMuscles.includes(other.primaryMuscle),
+    (other) =>
+      other.suitedExperience.includes(constraints.athlete.experience) && !usedMuscles.includes(other.primaryMuscle),
   );
   return preferred.find(({ pattern }) => pattern.startsWith('trunk')) ?? preferred[0] ?? candidates[0];
 }
 
-/** Returns `slot` for `replacement`, with the same sets and rest, and with its range where that suits. */
-function adaptSlot(slot: ExerciseSlot, replacement: Exercise): ExerciseSlot {
-  const measure = replacement.measure === 'seconds' ? 'seconds' : 'reps';
+/** Returns `slot` for `replacement`, with the same sets and rest, and with its rep range where that suits. */
+function adaptSlot(slot: ExerciseSlot, replacement: Exercise, { experience }: Athlete): ExerciseSlot {
+  const { setCount, restSeconds, loadPercent } = slot;
   const isTooHeavy = slot.target < MIN_ACCESSORY_REP_COUNT && replacement.loadType !== 'barbell';
-  const { target, maxTarget } = measure === slot.measure && !isTooHeavy ? slot : DEFAULT_RANGES[measure];
-  return {
-    exerciseId: replacement.id,
-    setCount: slot.setCount,
-    measure,
-    target: Math.min(target, replacement.maxTargetReps ?? target),
-    maxTarget,
-    restSeconds: slot.restSeconds,
-    loadPercent: hasExternalLoad(replacement) ? slot.loadPercent : undefined,
-  };
+  const loadedReps: TargetRange =
+    slot.measure === 'reps' && !isTooHeavy ? [slot.target, slot.maxTarget] : ACCESSORY_REPS;
+  const adapted = createExerciseSlot(replacement, { experience, setCount, restSeconds, loadedReps });
+  return hasExternalLoad(replacement) ? { ...adapted, loadPercent } : adapted;
 }
 
 type SessionLabel = Pick<AdjustedSession, 'id' | 'date'>;
@@ -92,7 +92,7 @@ export function createExerciseChange(
   const { slotId: _slotId, ...before } = slot;
   const change: ExerciseChange = { type: 'exercise', sessionId, date, slotId: getSlotId(slot), before };
   if (!replacement) return change;
-  const after = adaptSlot(slot, replacement);
+  const after = adaptSlot(slot, replacement, athlete);
   const startingLoad = hasExternalLoad(replacement) ? estimateFirstLoad(replacement, athlete, after.target) : undefined;
   return { ...change, after, startingLoad };
 }

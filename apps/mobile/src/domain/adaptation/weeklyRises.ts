@@ -31,7 +31,10 @@ function isSuperseded({ log, slot }: Performance, date: CalendarDate, input: Rul
   const { logs } = input.history;
   return logs
     .slice(logs.indexOf(log) + 1)
-    .some((other) => other.date <= date && listSuggestions(other, input).some(({ exerciseId }) => exerciseId === slot.exerciseId));
+    .some(
+      (other) =>
+        other.date <= date && listSuggestions(other, input).some(({ exerciseId }) => exerciseId === slot.exerciseId),
+    );
 }
 
 function createRise(performance: Performance, startDate: CalendarDate, input: RuleInput): LoadChange[] {
@@ -45,7 +48,9 @@ function createRise(performance: Performance, startDate: CalendarDate, input: Ru
   const { reason, after } = raiseWorkingLoad(exercise, before, range);
   if (!isRise(reason)) return [];
   const { isEstimate: _isEstimate, ...confirmedLoad } = after;
-  return [{ type: 'load', exerciseId: exercise.id, startDate, reason: 'weekly_progress', before, after: confirmedLoad }];
+  return [
+    { type: 'load', exerciseId: exercise.id, startDate, reason: 'weekly_progress', before, after: confirmedLoad },
+  ];
 }
 
 /**

@@ -67,7 +67,8 @@ export async function appendAdjustments(
     catalog: EXERCISE_CATALOG,
     today,
     now: now.toISOString(),
-    unchangedBefore: lastDate && changedDates !== 'all' ? findEarliestDate(today, lastDate, ...changedDates) : undefined,
+    unchangedBefore:
+      lastDate && changedDates !== 'all' ? findEarliestDate(today, lastDate, ...changedDates) : undefined,
   });
   return transaction.saveRecords('adjustment', entries);
 }

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { bodyAreaValues, goalTypeValues, pauseReasonValues, raceDistanceValues, weightUnitValues } from '@/api/schema.gen';
+import {
+  bodyAreaValues,
+  goalTypeValues,
+  pauseReasonValues,
+  raceDistanceValues,
+  weightUnitValues,
+} from '@/api/schema.gen';
 import { EMERGENCY_MINUTES } from '@/domain/adaptation/thresholds';
 import { MAX_LOAD } from '@/domain/plan/loadArithmetic';
 import { TrainingError } from './TrainingError';
@@ -7,7 +13,9 @@ import { TrainingError } from './TrainingError';
 // These limits are those of openapi.yaml or tighter, so that the server never rejects a saved row.
 
 const rating = z.int().min(1).max(10);
-const painAreas = z.array(z.enum(bodyAreaValues)).transform((areas) => bodyAreaValues.filter((area) => areas.includes(area)));
+const painAreas = z
+  .array(z.enum(bodyAreaValues))
+  .transform((areas) => bodyAreaValues.filter((area) => areas.includes(area)));
 const reps = z.int().min(0).max(200);
 const raceSeconds = z.int().min(1).max(86_400);
 const load = z
@@ -38,7 +46,10 @@ export const goalSettingsSchema = z
 
 export const goalResultSchema = z.object({
   raceSeconds: raceSeconds.optional(),
-  lifts: z.array(z.object({ exerciseId: z.string(), load: load.optional(), reps: reps.optional() })).max(10).optional(),
+  lifts: z
+    .array(z.object({ exerciseId: z.string(), load: load.optional(), reps: reps.optional() }))
+    .max(10)
+    .optional(),
   bodyWeight: load.optional(),
   note: z.string().max(500).optional(),
 });
@@ -66,7 +77,11 @@ export const checkInSchema = z.object({
 
 export const painReportSchema = z.object({ pain: rating, painAreas });
 
-export const pauseSchema = z.object({ startDate: z.iso.date(), endDate: z.iso.date(), reason: z.enum(pauseReasonValues) });
+export const pauseSchema = z.object({
+  startDate: z.iso.date(),
+  endDate: z.iso.date(),
+  reason: z.enum(pauseReasonValues),
+});
 
 export const emergencyRoutineSchema = z.object({
   minutes: z.int().min(EMERGENCY_MINUTES.minimum).max(EMERGENCY_MINUTES.maximum).optional(),

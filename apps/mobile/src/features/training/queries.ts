@@ -32,11 +32,17 @@ export async function loadPlan(context: QueryContext, goalId?: string): Promise<
 
 async function loadSessionSets(reader: RecordReader, sessionId: string): Promise<LoggedSet[]> {
   const sets = await reader.listRecords('loggedSet', { sessionId });
-  return sets.sort((first, second) => Number(second.isWarmUp) - Number(first.isWarmUp) || first.setIndex - second.setIndex);
+  return sets.sort(
+    (first, second) => Number(second.isWarmUp) - Number(first.isWarmUp) || first.setIndex - second.setIndex,
+  );
 }
 
 /** Returns the logs before `session`, newest first, through the start of the previous goal. */
-async function listEarlierLogs(reader: RecordReader, { goal, history }: PlanViewInput, session: PlanSession): Promise<SessionLog[]> {
+async function listEarlierLogs(
+  reader: RecordReader,
+  { goal, history }: PlanViewInput,
+  session: PlanSession,
+): Promise<SessionLog[]> {
   const goals = await loadGoals(reader);
   const previousGoal = goals[goals.findIndex(({ id }) => id === goal.id) - 1];
   const sessionLog = previousGoal ? await reader.listRecords('sessionLog', { goalId: previousGoal.id }) : [];
@@ -123,5 +129,8 @@ export async function loadLogEntry(context: QueryContext, adjustmentId: string):
   const revision = await context.reader.getRecord('adjustment', adjustmentId);
   if (!revision) return null;
   const entries = await loadAdjustmentLog(context, { goalId: revision.goalId });
-  return entries.find(({ adjustment }) => adjustment.rule === revision.rule && adjustment.scopeKey === revision.scopeKey) ?? null;
+  return (
+    entries.find(({ adjustment }) => adjustment.rule === revision.rule && adjustment.scopeKey === revision.scopeKey) ??
+    null
+  );
 }

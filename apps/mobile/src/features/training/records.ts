@@ -41,7 +41,10 @@ export async function loadPlanRecords(reader: RecordReader, goal: Goal): Promise
 }
 
 /** Returns null without such a goal, or while its baseline has not been pulled yet. It defaults to the current goal. */
-export async function loadPlanViewInput({ reader, today }: QueryContext, goalId?: string): Promise<PlanViewInput | null> {
+export async function loadPlanViewInput(
+  { reader, today }: QueryContext,
+  goalId?: string,
+): Promise<PlanViewInput | null> {
   const goal = goalId === undefined ? await loadCurrentGoal(reader) : await reader.getRecord('goal', goalId);
   if (!goal) return null;
   const records = await loadPlanRecords(reader, goal);

@@ -31,7 +31,12 @@ export function findBreakLevel(lastDate: CalendarDate, returnDate: CalendarDate)
 }
 
 /** Lowers every load that the user has lifted. A first estimate is cautious already. */
-function listLoadDrops(plan: AdjustedPlan, catalog: ExerciseCatalog, startDate: CalendarDate, percent: number): LoadChange[] {
+function listLoadDrops(
+  plan: AdjustedPlan,
+  catalog: ExerciseCatalog,
+  startDate: CalendarDate,
+  percent: number,
+): LoadChange[] {
   return plan.listLoads(startDate).flatMap(({ exerciseId, workingLoad: before }) => {
     const exercise = catalog.get(exerciseId);
     if (!exercise || !before.load || before.isEstimate) return [];

@@ -21,7 +21,11 @@ export function createRoutineChange(
     catalog,
   });
   const content = plan.getSession(sessionId)?.content;
-  const before = content && { titleCode: content.titleCode, exercises: content.exercises, endurance: content.endurance };
+  const before = content && {
+    titleCode: content.titleCode,
+    exercises: content.exercises,
+    endurance: content.endurance,
+  };
   return { type: 'routine', sessionId, date, before, after };
 }
 
@@ -36,7 +40,8 @@ function evaluateChoice(choice: RoutineChoice, input: RuleInput): RuleResult | n
   const { sessionId, date } = choice;
   const replacesSession = !parseSessionId(sessionId).isAdded;
   const session = input.plan.getSession(sessionId);
-  const isValid = !replacesSession || input.history.getLog(sessionId) || (session?.date === date && isTrainable(session));
+  const isValid =
+    !replacesSession || input.history.getLog(sessionId) || (session?.date === date && isTrainable(session));
   if (!isValid) return null;
   return {
     planChanges: [createRoutineChange(choice, input)],

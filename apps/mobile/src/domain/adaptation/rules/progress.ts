@@ -19,7 +19,11 @@ interface WeekSummary {
   painEpisodes: PainEpisode[];
 }
 
-function summarizeWeek(week: BaselineWeek, episodes: readonly PainEpisode[], { plan, history }: RuleInput): WeekSummary {
+function summarizeWeek(
+  week: BaselineWeek,
+  episodes: readonly PainEpisode[],
+  { plan, history }: RuleInput,
+): WeekSummary {
   const sessions = sortBy(
     plan
       .listWeekSessions(week)
@@ -71,7 +75,12 @@ function citeRatings({ checkIns, painEpisodes }: WeekSummary): TriggerSource[] {
   ];
 }
 
-function evaluateWeek(week: BaselineWeek, nextWeek: BaselineWeek, summary: WeekSummary, input: RuleInput): RuleResult | null {
+function evaluateWeek(
+  week: BaselineWeek,
+  nextWeek: BaselineWeek,
+  summary: WeekSummary,
+  input: RuleInput,
+): RuleResult | null {
   const { sessions, doneLogs, checkIns, painEpisodes } = summary;
   const isLastSessionRated = checkIns.some(({ sessionId }) => sessionId === sessions.at(-1)?.id);
   const causeDate = isLastSessionRated ? undefined : getDayAfterWeek(week, summary);

@@ -58,7 +58,8 @@ function evaluateSession(session: AdjustedSession, input: RuleInput): RuleResult
   const overrides = citeOverrides(session, isLow, history);
   const code = overrides.length > 0 ? 'readiness_overridden' : isLow ? 'readiness_emergency' : 'readiness_reduced';
   let planChanges: PlanChange[] = [];
-  if (code === 'readiness_emergency') planChanges = [createRoutineChange({ sessionId: session.id, date: today }, input)];
+  if (code === 'readiness_emergency')
+    planChanges = [createRoutineChange({ sessionId: session.id, date: today }, input)];
   if (code === 'readiness_reduced') planChanges = listVolumeChanges([session], 100 - READINESS_CUT_PERCENT);
 
   const factors = readiness.factors.map(({ input: name, origin, value, baseline, points }) => ({
@@ -91,19 +92,19 @@ export function listReadinessScopes(input: RuleInput): RuleScope[] {
   const todayScopes = plan
     .listSessions()
     .filter((session) => session.date === today && !history.getLog(session.id))
-    .map(
-      (session): RuleScope => ({
-        scopeKey: session.id,
-        scopeDate: today,
-        evaluate: () => evaluateSession(session, input),
-        listContext: () => [
-          ...citeInputs(scoreDay(today, history), today, history).map(
-            (source): TriggerSource => ({ ...source, role: 'context', values: {} }),
-          ),
-          ...citeRestrictions(today, input),
-        ],
-      }),
-    );
+    .map((session): RuleScope => ({
+      scopeKey: session.id,
+      scopeDate: today,
+      evaluate: () => evaluateSession(session, input),
+      listContext: () => [
+        ...citeInputs(scoreDay(today, history), today, history).map((source): TriggerSource => ({
+          ...source,
+          role: 'context',
+          values: {},
+        })),
+        ...citeRestrictions(today, input),
+      ],
+    }));
   // An entry stays while its session keeps that date. Once the session moves, the scope is unlisted and so reversed.
   const closedScopes = [...entries.readiness.values()]
     .filter(

@@ -17,7 +17,8 @@ function evaluateScheduleChange(record: ScheduleChange, { plan }: RuleInput): Ru
   const { originalDate } = session;
   const planChanges: PlanChange[] = [];
   if (date !== originalDate) planChanges.push({ type: 'date', sessionId, date, before: originalDate, after: date });
-  if (action === 'skip') planChanges.push({ type: 'availability', sessionId, date, before: 'planned', after: 'skipped' });
+  if (action === 'skip')
+    planChanges.push({ type: 'availability', sessionId, date, before: 'planned', after: 'skipped' });
   return {
     planChanges,
     causes: [citeCause('scheduleChange', record, ['sessionId', 'date', 'action'])],
@@ -51,14 +52,18 @@ function createPauseScope(pause: Pause, scheduleChanges: readonly ScheduleChange
         planChanges,
         causes: [citeCause('pause', pause, ['date', 'endDate', 'reason'])],
         evidenceRef: 'detraining',
-        explain: ({ length }) => ({ code: 'plan_paused', parameters: { reason, startDate, endDate, sessionCount: length } }),
+        explain: ({ length }) => ({
+          code: 'plan_paused',
+          parameters: { reason, startDate, endDate, sessionCount: length },
+        }),
       };
     },
     listContext: () =>
       citeContext(
         'scheduleChange',
         scheduleChanges.filter(
-          ({ sessionId, date }) => findPause([pause], date) ?? findPause([pause], parseSessionId(sessionId).originalDate),
+          ({ sessionId, date }) =>
+            findPause([pause], date) ?? findPause([pause], parseSessionId(sessionId).originalDate),
         ),
       ),
   };
@@ -67,13 +72,13 @@ function createPauseScope(pause: Pause, scheduleChanges: readonly ScheduleChange
 /** A session can be moved, started early or skipped, and a pause marks its days as rest. The event stays. */
 export function listRescheduleScopes(input: RuleInput): RuleScope[] {
   const scheduleChanges = input.history.listRecords('scheduleChange');
-  const sessionScopes = scheduleChanges.map(
-    (record): RuleScope => ({
-      scopeKey: record.sessionId,
-      scopeDate: parseSessionId(record.sessionId).originalDate,
-      evaluate: () => evaluateScheduleChange(record, input),
-    }),
-  );
-  const pauseScopes = input.history.listRecords('pause').map((pause) => createPauseScope(pause, scheduleChanges, input));
+  const sessionScopes = scheduleChanges.map((record): RuleScope => ({
+    scopeKey: record.sessionId,
+    scopeDate: parseSessionId(record.sessionId).originalDate,
+    evaluate: () => evaluateScheduleChange(record, input),
+  }));
+  const pauseScopes = input.history
+    .listRecords('pause')
+    .map((pause) => createPauseScope(pause, scheduleChanges, input));
   return [...sessionScopes, ...pauseScopes];
 }

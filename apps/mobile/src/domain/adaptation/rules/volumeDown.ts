@@ -1,4 +1,11 @@
-import type { AdjustmentExplanation, BaselineWeek, CheckIn, PlanChange, SessionLog, TriggerSource } from '@/api/schema.gen';
+import type {
+  AdjustmentExplanation,
+  BaselineWeek,
+  CheckIn,
+  PlanChange,
+  SessionLog,
+  TriggerSource,
+} from '@/api/schema.gen';
 
 import { addDays, DAYS_PER_WEEK, getWeekStart, type CalendarDate } from '../../calendar';
 import { groupBy } from '../../collections';
@@ -73,7 +80,8 @@ function evaluateCut({ weekStartDate, week, sourceWeekStartDate, pairs }: Cut, i
         pairCount: maxEffortPairs.length,
         cutPercent: VOLUME_CUT_PERCENT,
         volume: compareVolume(sessions, planChanges),
-        suggestsPause: planChanges.length > 0 && Boolean(entries.volume_down.get(sourceWeekStartDate)?.planChanges.length),
+        suggestsPause:
+          planChanges.length > 0 && Boolean(entries.volume_down.get(sourceWeekStartDate)?.planChanges.length),
       },
     }),
   };

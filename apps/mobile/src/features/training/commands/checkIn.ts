@@ -25,7 +25,14 @@ export async function saveCheckIn({ database, clock }: CommandContext, input: Ch
     const previous = await transaction.getRecord('checkIn', id);
     const createdAt = previous?.createdAt ?? clock.getNow().toISOString();
     await writeFinish(transaction, clock, log);
-    await transaction.saveRecord('checkIn', { ...ratings, painAreas: getPainfulAreas(ratings), id, goalId, date, createdAt });
+    await transaction.saveRecord('checkIn', {
+      ...ratings,
+      painAreas: getPainfulAreas(ratings),
+      id,
+      goalId,
+      date,
+      createdAt,
+    });
 
     const appended = await appendAdjustments(transaction, clock, [date, log.plannedDate]);
     const isLoadChange = ({ rule, scopeKey }: Adjustment): boolean => rule === 'load_change' && scopeKey === sessionId;
@@ -44,12 +51,16 @@ export function deleteCheckIn({ database, clock }: CommandContext, sessionId: st
 }
 
 /** Reports pain outside a session. A second report for the same areas on the same day edits the first. */
-export async function reportPain(context: CommandContext, input: z.input<typeof painReportSchema>): Promise<Adjustment[]> {
+export async function reportPain(
+  context: CommandContext,
+  input: z.input<typeof painReportSchema>,
+): Promise<Adjustment[]> {
   const report = parseInput(painReportSchema, input);
   return context.database.runTransaction(async (transaction) => {
     const { goal, today } = await requireActiveGoalInput(toQueryContext(context, transaction));
     const id = createNaturalId('painReport', goal.id, today, ...report.painAreas);
-    const createdAt = (await transaction.getRecord('painReport', id))?.createdAt ?? context.clock.getNow().toISOString();
+    const createdAt =
+      (await transaction.getRecord('painReport', id))?.createdAt ?? context.clock.getNow().toISOString();
     await transaction.saveRecord('painReport', { ...report, id, goalId: goal.id, date: today, createdAt });
     return appendAdjustments(transaction, context.clock, []);
   });

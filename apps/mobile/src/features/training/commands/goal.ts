@@ -78,7 +78,15 @@ export async function createGoal(context: CommandContext, input: CreateGoalInput
 
     const goalId = createRandomId();
     const createdAt = getTimestampAfter(context.clock, previous ? [previous.goal.createdAt] : []);
-    const baseline = { ...content, id: createRandomId(), goalId, effectiveDate: today, goalSettings, athlete, createdAt };
+    const baseline = {
+      ...content,
+      id: createRandomId(),
+      goalId,
+      effectiveDate: today,
+      goalSettings,
+      athlete,
+      createdAt,
+    };
     const goal = await transaction.saveRecord('goal', {
       ...goalSettings,
       id: goalId,
@@ -93,7 +101,10 @@ export async function createGoal(context: CommandContext, input: CreateGoalInput
 }
 
 /** Appends a baseline for the unstarted sessions from today on. History and loads stay. */
-export async function editGoal(context: CommandContext, { goal: settings, ...profile }: EditGoalInput): Promise<Adjustment[]> {
+export async function editGoal(
+  context: CommandContext,
+  { goal: settings, ...profile }: EditGoalInput,
+): Promise<Adjustment[]> {
   const goalSettings = parseGoalSettings(settings);
   return context.database.runTransaction(async (transaction) => {
     const { goal, history, adjustments, today } = await requireActiveGoalInput(toQueryContext(context, transaction));
@@ -104,7 +115,12 @@ export async function editGoal(context: CommandContext, { goal: settings, ...pro
     if (changedFields.length === 0) return [];
     if (changedFields.includes('targetDate')) validateTargetDate(goalSettings.targetDate, today);
 
-    const generated = generatePlan({ goal: goalSettings, athlete, startDate: goal.startDate, catalog: EXERCISE_CATALOG });
+    const generated = generatePlan({
+      goal: goalSettings,
+      athlete,
+      startDate: goal.startDate,
+      catalog: EXERCISE_CATALOG,
+    });
     await transaction.saveRecord('goal', { ...goal, race: undefined, ...goalSettings });
     await transaction.saveRecord('planBaseline', {
       ...mergeEditedContent(generated, plan, history, today),

@@ -13,7 +13,11 @@ async function writeRoutineChoice(
   fields: Pick<RoutineChoice, 'sessionId' | 'date' | 'choice' | 'minutes'>,
 ): Promise<void> {
   const { goalId } = parseSessionId(fields.sessionId);
-  await transaction.saveRecord('routineChoice', { ...fields, id: createNaturalId('routineChoice', fields.sessionId), goalId });
+  await transaction.saveRecord('routineChoice', {
+    ...fields,
+    id: createNaturalId('routineChoice', fields.sessionId),
+    goalId,
+  });
 }
 
 /**
@@ -32,7 +36,11 @@ export async function startEmergencyRoutine(
     const startedRoutine = planBefore.todaySessions.find(({ log }) => log?.prescription.titleCode === 'emergency');
     if (startedRoutine?.log) return startedRoutine.log;
 
-    await appendAdjustments(transaction, context.clock, await closeOpenSessions(transaction, context.clock, planBefore));
+    await appendAdjustments(
+      transaction,
+      context.clock,
+      await closeOpenSessions(transaction, context.clock, planBefore),
+    );
     const plan = await requireActivePlan(queryContext);
     const session = plan.todaySessions.find(({ status, prescription }) => status === 'planned' && !prescription.event);
     const sessionId = session?.id ?? createAddedSessionId(plan.goal.id, today);

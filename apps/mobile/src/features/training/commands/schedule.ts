@@ -75,9 +75,14 @@ export async function pausePlan(context: CommandContext, input: z.input<typeof p
         `pause ${startDate} to ${endDate} must be in date order and start from ${goal.startDate} to ${goal.targetDate}`,
       );
     }
-    const overlap = pauses.find((pause) => pause.date !== startDate && pause.date <= endDate && pause.endDate >= startDate);
+    const overlap = pauses.find(
+      (pause) => pause.date !== startDate && pause.date <= endDate && pause.endDate >= startDate,
+    );
     if (overlap) {
-      throw new TrainingError('date_unavailable', `pause ${startDate} to ${endDate} overlaps the one from ${overlap.date}`);
+      throw new TrainingError(
+        'date_unavailable',
+        `pause ${startDate} to ${endDate} overlaps the one from ${overlap.date}`,
+      );
     }
     const id = createNaturalId('pause', goal.id, startDate);
     await transaction.saveRecord('pause', { id, goalId: goal.id, date: startDate, endDate, reason });

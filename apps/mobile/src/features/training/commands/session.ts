@@ -8,7 +8,13 @@ import { createNaturalId } from '@/domain/recordId';
 import type { Clock } from '@/services/clock';
 import { appendAdjustments } from '../evaluation';
 import { TrainingError } from '../TrainingError';
-import { getTimestampAfter, requireActivePlan, requireLog, requireSession, requireUnstartedSession } from './preconditions';
+import {
+  getTimestampAfter,
+  requireActivePlan,
+  requireLog,
+  requireSession,
+  requireUnstartedSession,
+} from './preconditions';
 import { writeScheduleChange } from './schedule';
 
 export async function writeFinish(transaction: Transaction, clock: Clock, log: SessionLog): Promise<void> {
@@ -38,7 +44,11 @@ async function writeDiscard(transaction: Transaction, { id, sessionId }: Session
 }
 
 /** Ends the sessions left in progress: one with performed sets is finished, and an empty one is discarded. */
-export async function closeOpenSessions(transaction: Transaction, clock: Clock, plan: PlanView): Promise<CalendarDate[]> {
+export async function closeOpenSessions(
+  transaction: Transaction,
+  clock: Clock,
+  plan: PlanView,
+): Promise<CalendarDate[]> {
   const openLogs = plan.sessions.flatMap(({ log }) => (log && !log.finishedAt ? [log] : []));
   for (const log of openLogs) {
     if (await hasPerformedSets(transaction, log)) await writeFinish(transaction, clock, log);
@@ -92,7 +102,11 @@ export function startSession(context: CommandContext, sessionId: string): Promis
     const { today } = queryContext;
     const plan = await requireActivePlan(queryContext);
     const session = requireUnstartedSession(plan, sessionId);
-    const changedDates = [session.date, session.originalDate, ...(await closeOpenSessions(transaction, context.clock, plan))];
+    const changedDates = [
+      session.date,
+      session.originalDate,
+      ...(await closeOpenSessions(transaction, context.clock, plan)),
+    ];
     if (session.date !== today) {
       if (!canStartOn(today, session, plan)) {
         throw new TrainingError('date_unavailable', `sessionId "${sessionId}" cannot start on ${today}`);
