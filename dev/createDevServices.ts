@@ -3,6 +3,7 @@ import type { Services } from '@/services/services';
 import { useDevStore } from './devStore';
 import { browserTokenStorage } from './fakes/browserTokenStorage';
 import { devClock } from './fakes/devClock';
+import { fakeHealthSource } from './fakes/fakeHealthSource';
 import { fakeNotifications } from './fakes/fakeNotifications';
 
 /** Returns the preview's services. SQLite and the server are real; the phone's own modules are fakes. */
@@ -21,7 +22,9 @@ export function createDevServices(): Services {
       subscribe: (listener) =>
         useDevStore.subscribe((state, previous) => state.isOnline !== previous.isOnline && listener()),
     },
+    crashReporter: { setUserId: () => undefined, reportError: (error) => console.warn('crash report', error) },
     databaseFiles: expoDatabaseFiles,
+    healthSource: fakeHealthSource,
     notifications: fakeNotifications,
     tokenStorage: browserTokenStorage,
   };

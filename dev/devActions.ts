@@ -8,6 +8,7 @@ import { beginSession, endSession, useSessionStore, type Account } from '@/store
 import { useDevStore } from './devStore';
 import { devClock } from './fakes/devClock';
 import { listScheduledNotifications, tapNotification } from './fakes/fakeNotifications';
+import type { HealthState } from './fakes/healthPresets';
 import { SCENARIOS } from './scenarios';
 
 /** What the dev menu does. The end-to-end tests call the same actions through `window.cumbreDev`. */
@@ -22,6 +23,12 @@ export class DevActions {
 
   navigate(path: string): void {
     router.navigate(path);
+  }
+
+  /** Changes the health hub and returns the app to the foreground, which makes it import. */
+  setHealth(state: Partial<HealthState>): void {
+    useDevStore.setState(state);
+    document.dispatchEvent(new Event('visibilitychange'));
   }
 
   getAccount(): Account | null {

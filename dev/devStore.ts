@@ -1,8 +1,9 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import type { NotificationPermission } from '@/services/notifications';
+import type { HealthState } from './fakes/healthPresets';
 
-interface DevState {
+interface DevState extends HealthState {
   clockOffsetMilliseconds: number;
   isOnline: boolean;
   notificationPermission: NotificationPermission;
@@ -16,6 +17,8 @@ export const useDevStore = create<DevState>()(
     (): DevState => ({
       clockOffsetMilliseconds: 0,
       isOnline: true,
+      healthPermission: 'undetermined',
+      healthPreset: 'rested',
       notificationPermission: 'undetermined',
       isMenuHandleVisible: !navigator.webdriver,
     }),

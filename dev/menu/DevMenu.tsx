@@ -6,6 +6,7 @@ import { useDevStore } from '../devStore';
 import { devClock } from '../fakes/devClock';
 import { SCENARIOS } from '../scenarios';
 import { MenuButton, MenuSection } from './controls';
+import { HealthSection } from './HealthSection';
 
 const DAY_STEPS = [-1, 1, 7];
 const NOTIFICATION_PERMISSIONS = ['undetermined', 'granted', 'denied'] as const;
@@ -65,6 +66,7 @@ export function DevMenu({ actions }: { actions: DevActions }): ReactElement | nu
           />
         ))}
       </MenuSection>
+      <HealthSection actions={actions} />
       <MenuSection title={`Scenarios ${scenarioStatus}`}>
         {SCENARIOS.filter(({ label }) => label !== undefined).map(({ id, label = id }) => (
           <MenuButton key={id} label={label} onPress={() => void loadScenario(id)} />

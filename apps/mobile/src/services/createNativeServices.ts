@@ -1,6 +1,10 @@
+import { Platform } from 'react-native';
 import { parseApiUrl } from './apiUrl';
 import { systemClock } from './clock';
+import { createCrashlyticsReporter } from './crashReporter/crashlyticsReporter';
 import { expoDatabaseFiles } from './expoDatabaseFiles';
+import { healthConnectSource } from './health/healthConnectSource';
+import { healthKitSource } from './health/healthKitSource';
 import { nativeBackgroundTimer } from './nativeBackgroundTimer';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { createNotifeeNotifications } from './notifeeNotifications';
@@ -13,7 +17,9 @@ export function createNativeServices(): Services {
     backgroundTimer: nativeBackgroundTimer,
     clock: systemClock,
     connectivity: createNetInfoConnectivity(),
+    crashReporter: createCrashlyticsReporter(),
     databaseFiles: expoDatabaseFiles,
+    healthSource: Platform.OS === 'ios' ? healthKitSource : healthConnectSource,
     notifications: createNotifeeNotifications(),
     tokenStorage: secureTokenStorage,
   };

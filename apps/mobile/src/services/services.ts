@@ -2,7 +2,9 @@ import { createContext, use } from 'react';
 import type { BackgroundTimer } from './backgroundTimer';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
+import type { CrashReporter } from './crashReporter/crashReporter';
 import type { DatabaseFiles } from './databaseFiles';
+import type { HealthSource } from './health/healthSource';
 import type { Notifications } from './notifications';
 import type { TokenStorage } from './tokenStorage';
 
@@ -12,7 +14,9 @@ export interface Services {
   backgroundTimer: BackgroundTimer;
   clock: Clock;
   connectivity: Connectivity;
+  crashReporter: CrashReporter;
   databaseFiles: DatabaseFiles;
+  healthSource: HealthSource;
   notifications: Notifications;
   tokenStorage: TokenStorage;
 }

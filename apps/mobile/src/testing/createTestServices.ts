@@ -17,7 +17,15 @@ export function createTestServices(clock: Clock): Services {
     backgroundTimer: { schedule: subscribeToNothing },
     clock,
     connectivity: { isOnline: () => false, subscribe: subscribeToNothing },
+    crashReporter: { setUserId: doNothing, reportError: doNothing },
     databaseFiles: { open: async () => openNodeConnection(), delete: doNothing },
+    healthSource: {
+      provider: 'apple_health',
+      getAccess: async () => 'not_granted',
+      requestAccess: async () => 'not_granted',
+      openSettings: doNothing,
+      read: async () => [],
+    },
     notifications: {
       getPermission: async () => 'granted',
       requestPermission: async () => 'granted',

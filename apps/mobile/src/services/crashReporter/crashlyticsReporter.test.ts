@@ -33,7 +33,10 @@ beforeEach(() => {
   getApps.mockReturnValue([{ name: '[DEFAULT]' }]);
   NetInfo.fetch.mockResolvedValue({ isConnected: true });
   setUserId.mockResolvedValue(null);
-  global.ErrorUtils = { getGlobalHandler: () => crashlyticsHandler, setGlobalHandler: (handler) => (globalHandler = handler) };
+  global.ErrorUtils = {
+    getGlobalHandler: () => crashlyticsHandler,
+    setGlobalHandler: (handler) => (globalHandler = handler),
+  };
 });
 
 describe('createCrashlyticsReporter', () => {

@@ -1,0 +1,11 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `listener` each time that the app returns to the foreground. */
+export function useForegroundListener(listener: () => void): void {
+  const notifyListener = useEffectEvent(listener);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && notifyListener());
+    return () => subscription.remove();
+  }, []);
+}
