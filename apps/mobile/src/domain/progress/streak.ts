@@ -1,6 +1,6 @@
+import type { PlanSession } from '../adaptation/planView';
 import type { CalendarDate } from '../calendar';
 
-/** A date with a finished session is `trained`, even if another session of that date was not done. */
 export type TrainingDayStatus = 'trained' | 'missed' | 'paused' | 'planned';
 
 /** Rest days have no entry. */
@@ -9,6 +9,38 @@ export type TrainingDays = ReadonlyMap<CalendarDate, TrainingDayStatus>;
 export interface TrainingStreak {
   currentLength: number;
   longestLength: number;
+}
+
+type DatedSession = Pick<PlanSession, 'date' | 'status'>;
+
+export function isPerformed({ status }: DatedSession): boolean {
+  return status === 'done' || status === 'emergency';
+}
+
+function getDayStatus(session: DatedSession, today: CalendarDate): TrainingDayStatus | null {
+  if (isPerformed(session)) return 'trained';
+  switch (session.status) {
+    case 'paused':
+    case 'missed':
+      return session.status;
+    // A skip can be undone until its day is over.
+    case 'skipped':
+      return session.date < today ? 'missed' : null;
+    case 'rest':
+      return null;
+    default:
+      return 'planned';
+  }
+}
+
+/** Classifies the dates of `sessions`. One performed session makes its date trained, whatever else was due. */
+export function classifyTrainingDays(sessions: readonly DatedSession[], today: CalendarDate): TrainingDays {
+  const days = new Map<CalendarDate, TrainingDayStatus>();
+  for (const session of sessions) {
+    const status = getDayStatus(session, today);
+    if (status && days.get(session.date) !== 'trained') days.set(session.date, status);
+  }
+  return days;
 }
 
 /** Counts trained days since the last missed one. Rest days and pauses neither add to a streak nor end it. */

@@ -1,4 +1,13 @@
-import { addDays, getWeekday, listDates, toCalendarDate, toLocalInstant, type CalendarDate } from '../calendar';
+import type { SessionTitleCode } from '@/api/schema.gen';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  getWeekday,
+  listDates,
+  toCalendarDate,
+  toLocalInstant,
+  type CalendarDate,
+} from '../calendar';
 
 /** Keeps the total below the 64 pending notifications that iOS allows. */
 const HORIZON_DAY_COUNT = 28;
@@ -15,21 +24,25 @@ export interface ReminderSettings {
 }
 
 export type Reminder =
-  | { kind: 'session' | 'checkIn'; instant: Date; sessionId: string }
+  | { kind: 'session'; instant: Date; sessionId: string; titleCode: SessionTitleCode }
+  | { kind: 'checkIn'; instant: Date; sessionId: string }
   | { kind: 'weeklyReview'; instant: Date };
 
-interface ReminderInput {
-  now: Date;
-  settings: ReminderSettings;
+export interface ReminderSchedule {
   goal: { startDate: CalendarDate; targetDate: CalendarDate };
-  unstartedSessions: readonly { id: string; date: CalendarDate }[];
+  unstartedSessions: readonly { id: string; date: CalendarDate; titleCode: SessionTitleCode }[];
   unratedSessions: readonly { id: string; finishedAt: string }[];
 }
 
-function listReviewDates({ startDate, targetDate }: ReminderInput['goal'], today: CalendarDate): CalendarDate[] {
+interface ReminderInput extends ReminderSchedule {
+  now: Date;
+  settings: ReminderSettings;
+}
+
+function listReviewDates({ startDate, targetDate }: ReminderSchedule['goal'], today: CalendarDate): CalendarDate[] {
   // A Monday reviews the week before it, so that week must overlap the plan.
   return listDates(today, addDays(today, HORIZON_DAY_COUNT)).filter(
-    (date) => getWeekday(date) === MONDAY && date > startDate && addDays(date, -7) <= targetDate,
+    (date) => getWeekday(date) === MONDAY && date > startDate && addDays(date, -DAYS_PER_WEEK) <= targetDate,
   );
 }
 
@@ -40,15 +53,21 @@ export function planReminders({ now, settings, goal, unstartedSessions, unratedS
   const { hour, minute } = settings.sessionTime;
   const sessionReminders = unstartedSessions
     .filter(({ date }) => date <= endDate)
-    .map(({ id, date }): Reminder => ({ kind: 'session', sessionId: id, instant: toLocalInstant(date, hour, minute) }));
+    .map(({ id, date, titleCode }): Reminder => ({
+      kind: 'session',
+      sessionId: id,
+      titleCode,
+      instant: toLocalInstant(date, hour, minute),
+    }));
   const checkInReminders = unratedSessions.map(({ id, finishedAt }): Reminder => ({
     kind: 'checkIn',
     sessionId: id,
     instant: new Date(Date.parse(finishedAt) + CHECK_IN_DELAY_MINUTES * MILLISECONDS_PER_MINUTE),
   }));
-  const reviewReminders = listReviewDates(goal, today).map(
-    (date): Reminder => ({ kind: 'weeklyReview', instant: toLocalInstant(date, WEEKLY_REVIEW_HOUR) }),
-  );
+  const reviewReminders = listReviewDates(goal, today).map((date): Reminder => ({
+    kind: 'weeklyReview',
+    instant: toLocalInstant(date, WEEKLY_REVIEW_HOUR),
+  }));
   return [
     ...(settings.isSessionEnabled ? sessionReminders : []),
     ...(settings.isCheckInEnabled ? checkInReminders : []),

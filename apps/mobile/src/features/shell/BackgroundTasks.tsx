@@ -1,5 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { useHealthImportTask } from '@/features/health/useHealthImport';
+import { useAchievementTask } from '@/features/progress/useAchievementTask';
+import { useReminderTask } from '@/features/reminders/useReminderTask';
 import { useServices } from '@/services/services';
 
 function useNotificationTaps(): void {
@@ -10,5 +13,8 @@ function useNotificationTaps(): void {
 /** Runs the work that belongs to no screen, for as long as an account is open. */
 export function BackgroundTasks(): null {
   useNotificationTaps();
+  useHealthImportTask();
+  useAchievementTask();
+  useReminderTask();
   return null;
 }

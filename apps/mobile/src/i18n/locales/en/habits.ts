@@ -1,1 +1,37 @@
-export const habits = {};
+export const habits = {
+  title: 'Habits',
+  manageAll: 'Manage habits',
+  add: 'Add a habit',
+  addHint: 'Stretching, water, an earlier night',
+  edit: 'Edit {{name}}',
+  weekProgress: '{{done}} of {{target}} this week',
+  streak: {
+    day_one: '{{count}} day in a row',
+    day_other: '{{count}} days in a row',
+    week_one: '{{count}} week in a row',
+    week_other: '{{count}} weeks in a row',
+  },
+  empty: {
+    title: 'Small things, done often',
+    message: 'Add a habit that supports your training, and check it off on Today.',
+  },
+  form: {
+    newTitle: 'New habit',
+    editTitle: 'Edit habit',
+    name: 'Name',
+    nameError: 'Enter a name of 1 to {{maximum}} characters.',
+    target: 'Weekly target',
+    targetValue_one: '{{count}} day a week',
+    targetValue_other: '{{count}} days a week',
+    everyDay: 'Every day',
+    save: 'Save habit',
+    delete: 'Delete habit',
+  },
+  suggestions: {
+    stretch: 'Stretch',
+    water: 'Drink water',
+    walk: 'Take a walk',
+    sleep: 'In bed on time',
+  },
+  deleted: '“{{name}}” deleted',
+};

@@ -1,0 +1,1 @@
+export { HealthDashboardScreen as default } from '@/features/health/HealthDashboardScreen';

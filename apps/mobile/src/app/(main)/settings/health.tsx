@@ -1,0 +1,1 @@
+export { HealthPermissionsScreen as default } from '@/features/health/HealthPermissionsScreen';

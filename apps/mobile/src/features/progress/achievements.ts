@@ -1,0 +1,143 @@
+import {
+  toQueryContext,
+  type CommandContext,
+  type DatabaseChange,
+  type EntityType,
+  type QueryContext,
+} from '@/database';
+import { BADGES, type BadgeCode, type BadgeDefinition, type BadgeMeasure } from '@/domain/progress/badges';
+import { countPersonalRecords, sumLiftedKilograms, sumRunMeters } from '@/domain/progress/trainingStatistics';
+import { createNaturalId } from '@/domain/recordId';
+import { loadFinishedSessions, loadLevel } from './queries';
+import { loadStreakLength } from './streakQueries';
+
+const CELEBRATION_KEY = 'celebration';
+const KNOWN_LEVEL_KEY = 'knownLevel';
+
+export interface BadgeProgress {
+  definition: BadgeDefinition;
+  earnedAt: string | null;
+  /** The measure's current value, at most the threshold. */
+  value: number;
+}
+
+/** What this phone has yet to congratulate the user on. */
+export interface Celebration {
+  level: number | null;
+  badgeCodes: BadgeCode[];
+}
+
+type AchievementChange = Pick<DatabaseChange, 'entityTypes' | 'origin'>;
+
+interface MeasureSource {
+  /** A change to one of these prompts a new measurement. Sets are measured when their session finishes. */
+  triggers: EntityType[];
+  load: (context: QueryContext) => Promise<number>;
+}
+
+function countRecordsOf(entityType: EntityType): MeasureSource {
+  return { triggers: [entityType], load: async ({ reader }) => (await reader.listRecords(entityType)).length };
+}
+
+function measureSetsWith(calculateValue: typeof sumRunMeters): MeasureSource {
+  return {
+    triggers: ['sessionLog'],
+    load: async ({ reader }) => calculateValue(await reader.listRecords('loggedSet')),
+  };
+}
+
+const MEASURE_SOURCES: Record<BadgeMeasure, MeasureSource> = {
+  sessions: { triggers: ['sessionLog'], load: async ({ reader }) => (await loadFinishedSessions(reader)).length },
+  streakDays: { triggers: ['sessionLog'], load: loadStreakLength },
+  checkIns: countRecordsOf('checkIn'),
+  level: { triggers: ['sessionLog', 'checkIn'], load: async (context) => (await loadLevel(context)).level },
+  liftedKilograms: measureSetsWith(sumLiftedKilograms),
+  personalRecords: measureSetsWith(countPersonalRecords),
+  runMeters: measureSetsWith(sumRunMeters),
+  emergencySessions: {
+    triggers: ['sessionLog'],
+    load: async ({ reader }) =>
+      (await loadFinishedSessions(reader)).filter(({ prescription }) => prescription.titleCode === 'emergency').length,
+  },
+  morningChecks: countRecordsOf('morningCheck'),
+  habitCompletions: countRecordsOf('habitCompletion'),
+  foodLogDays: {
+    triggers: ['meal', 'eatenFood'],
+    async load({ reader }) {
+      const eatenMeals = (await reader.listRecords('meal')).filter(({ eatenAt }) => eatenAt);
+      return new Set([...eatenMeals, ...(await reader.listRecords('eatenFood'))].map(({ date }) => date)).size;
+    },
+  },
+  completedGoals: {
+    triggers: ['goal'],
+    load: async ({ reader }) =>
+      (await reader.listRecords('goal')).filter(({ status }) => status === 'completed').length,
+  },
+};
+
+export const ACHIEVEMENT_ENTITY_TYPES = Object.values(MEASURE_SOURCES).flatMap(({ triggers }) => triggers);
+
+export async function loadBadges(
+  context: QueryContext,
+  definitions: readonly BadgeDefinition[] = BADGES,
+): Promise<BadgeProgress[]> {
+  const earnedTimes = new Map(
+    (await context.reader.listRecords('badge')).map(({ code, earnedAt }) => [code, earnedAt]),
+  );
+  const values = new Map<BadgeMeasure, number>();
+  for (const { code, measure } of definitions) {
+    if (!earnedTimes.has(code) && !values.has(measure))
+      values.set(measure, await MEASURE_SOURCES[measure].load(context));
+  }
+  return definitions.map((definition) => {
+    const earnedAt = earnedTimes.get(definition.code) ?? null;
+    const value = earnedAt ? definition.threshold : Math.min(values.get(definition.measure) ?? 0, definition.threshold);
+    return { definition, earnedAt, value };
+  });
+}
+
+export function loadCelebration({ reader }: QueryContext): Promise<Celebration | null> {
+  return reader.getLocalValue<Celebration>(CELEBRATION_KEY);
+}
+
+export function dismissCelebration({ database }: CommandContext): Promise<void> {
+  return database.runTransaction((transaction) => transaction.setLocalValue(CELEBRATION_KEY, null));
+}
+
+async function findNewBadgeCodes(context: QueryContext, { entityTypes }: AchievementChange): Promise<BadgeCode[]> {
+  const affectedBadges = BADGES.filter(({ measure }) =>
+    MEASURE_SOURCES[measure].triggers.some((type) => entityTypes.has(type)),
+  );
+  return (await loadBadges(context, affectedBadges))
+    .filter(({ definition, earnedAt, value }) => !earnedAt && value >= definition.threshold)
+    .map(({ definition }) => definition.code);
+}
+
+/**
+ * Awards the badges that `change` earned, and queues them and any new level for a celebration. A pull only updates
+ * the known level: the phone that did the work has awarded and celebrated it.
+ */
+export function recordAchievements(context: CommandContext, change: AchievementChange): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    const queryContext = toQueryContext(context, transaction);
+    const knownLevel = (await transaction.getLocalValue<number>(KNOWN_LEVEL_KEY)) ?? 1;
+    const affectsLevel = MEASURE_SOURCES.level.triggers.some((type) => change.entityTypes.has(type));
+    const level = affectsLevel ? (await loadLevel(queryContext)).level : knownLevel;
+    if (level !== knownLevel) await transaction.setLocalValue(KNOWN_LEVEL_KEY, level);
+    if (change.origin === 'remote') return;
+
+    const badgeCodes = await findNewBadgeCodes(queryContext, change);
+    if (badgeCodes.length === 0 && level <= knownLevel) return;
+    const earnedAt = context.clock.getNow().toISOString();
+    await transaction.saveRecords(
+      'badge',
+      badgeCodes.map((code) => ({ id: createNaturalId('badge', code), code, earnedAt })),
+    );
+    const pending = await loadCelebration(queryContext);
+    const celebration: Celebration = {
+      level: level > knownLevel ? level : (pending?.level ?? null),
+      badgeCodes: [...badgeCodes, ...(pending?.badgeCodes ?? [])],
+    };
+    await transaction.setLocalValue(CELEBRATION_KEY, celebration);
+  });
+}

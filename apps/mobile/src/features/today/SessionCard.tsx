@@ -1,0 +1,98 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Column, Divider, Notice, Row, Text, Touchable, type Pill } from '@/components';
+import type { PlanSession, PlanView } from '@/domain/adaptation/planView';
+import { LOW_READINESS_LIMIT } from '@/domain/readiness/readiness';
+import { ExerciseThumbnail } from '@/features/library/ExerciseThumbnail';
+import { keepPlannedSession } from '@/features/training/commands';
+import { useTrainingText } from '@/features/training/trainingText';
+import { useCommand } from '@/providers/useCommand';
+import { spacing } from '@/theme';
+import { CardOverline, EmergencyButton, NextSessionRow, openSession, StartButton } from './cardParts';
+
+interface SessionCardProps {
+  kind: 'planned' | 'low_readiness' | 'in_progress' | 'finished';
+  plan: PlanView;
+  session: PlanSession;
+}
+
+function useStatusPill({ kind, session }: SessionCardProps): ComponentProps<typeof Pill> {
+  const { t } = useTranslation('today');
+  if (kind === 'low_readiness') return { label: t('status.lowReadiness'), tone: 'health', icon: 'battery-dead' };
+  if (kind === 'in_progress') return { label: t('status.inProgress'), tone: 'training', icon: 'stopwatch' };
+  if (kind === 'finished') return { label: t('status.done'), tone: 'nutrition', icon: 'checkmark-circle' };
+  return session.adjustments.length > 0
+    ? { label: t('status.adjusted'), tone: 'effort', icon: 'options' }
+    : { label: t('status.asPlanned'), tone: 'nutrition', icon: 'checkmark' };
+}
+
+function SessionActions({ kind, plan, session }: SessionCardProps): ReactElement {
+  const { t } = useTranslation('today');
+  const keepPlanned = useCommand(keepPlannedSession);
+  switch (kind) {
+    case 'planned':
+      return (
+        <Row isWrapping align="stretch">
+          <StartButton session={session} label={t('startSession')} />
+          <EmergencyButton />
+        </Row>
+      );
+    case 'low_readiness':
+      return (
+        <Column gap="sm">
+          <StartButton session={session} label={t('lowReadiness.start')} />
+          <Button
+            label={t('lowReadiness.keep')}
+            variant="secondary"
+            isLoading={keepPlanned.isRunning}
+            onPress={() => keepPlanned.run(session.id)}
+          />
+        </Column>
+      );
+    case 'in_progress':
+      return <StartButton session={session} label={t('resumeSession')} />;
+    case 'finished':
+      return (
+        <Column gap="none">
+          <Text color="secondary" style={styles.finishedMessage}>
+            {t('finished.message')}
+          </Text>
+          {plan.nextSession && <Divider />}
+          <NextSessionRow session={plan.nextSession} />
+          <Button label={t('viewSummary')} variant="secondary" onPress={() => openSession(session)} />
+        </Column>
+      );
+  }
+}
+
+export function SessionCard(props: SessionCardProps): ReactElement {
+  const { kind, plan, session } = props;
+  const { t } = useTranslation('today');
+  const text = useTrainingText();
+  const { prescription } = session;
+  const firstExerciseId = (prescription.endurance ?? prescription.exercises[0])?.exerciseId;
+  return (
+    <Card testID="today-card">
+      <CardOverline plan={plan} status={useStatusPill(props)} />
+      <Touchable onPress={() => openSession(session)} style={styles.summary}>
+        <Column gap="none" isFlexible>
+          <Text variant="heading">{text.sessionTitle(prescription)}</Text>
+          <Text variant="caption" color="secondary">
+            {text.sessionSummary(prescription)}
+          </Text>
+        </Column>
+        {firstExerciseId && <ExerciseThumbnail exerciseId={firstExerciseId} size={58} />}
+      </Touchable>
+      {kind === 'low_readiness' && (
+        <Notice tone="health" icon="moon" message={t('lowReadiness.message', { limit: LOW_READINESS_LIMIT })} />
+      )}
+      <SessionActions {...props} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  finishedMessage: { paddingBottom: spacing.md },
+});
