@@ -53,7 +53,7 @@ export async function loadProgressCharts({ reader, today }: QueryContext): Promi
   const sets = await reader.listRecords('loggedSet', { fromDate });
   const weeks = { today, weekCount: CHART_WEEK_COUNT };
   return {
-    oneRepMaxSeries: listOneRepMaxSeries(sets),
+    oneRepMaxSeries: listOneRepMaxSeries(sets).filter(({ exerciseId }) => EXERCISE_CATALOG.has(exerciseId)),
     weeklySetCounts: calculateWeeklyTotals(sets, weeks, countStrengthSets),
     weeklyLiftedKilograms: calculateWeeklyTotals(sets, weeks, sumLiftedKilograms),
     weeklyRunMeters: calculateWeeklyTotals(sets, weeks, sumRunMeters),
