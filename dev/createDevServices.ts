@@ -1,6 +1,7 @@
 import { expoDatabaseFiles } from '@/services/expoDatabaseFiles';
 import type { Services } from '@/services/services';
 import { useDevStore } from './devStore';
+import { browserFileSharing } from './fakes/browserFileSharing';
 import { browserTokenStorage } from './fakes/browserTokenStorage';
 import { devClock } from './fakes/devClock';
 import { fakeHealthSource } from './fakes/fakeHealthSource';
@@ -24,6 +25,7 @@ export function createDevServices(): Services {
     },
     crashReporter: { setUserId: () => undefined, reportError: (error) => console.warn('crash report', error) },
     databaseFiles: expoDatabaseFiles,
+    fileSharing: browserFileSharing,
     healthSource: fakeHealthSource,
     notifications: fakeNotifications,
     tokenStorage: browserTokenStorage,

@@ -3,12 +3,15 @@ package main
 import (
 	"context"
 	"fmt"
+	"net/http"
 	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
 
 	"cumbre.app/server/internal/postgres"
+	"cumbre.app/server/internal/postgres/postgrestest"
 )
 
 const connectTimeout = 5 * time.Second
@@ -38,4 +41,17 @@ func createMissingDatabase(ctx context.Context, databaseURL string) error {
 		return fmt.Errorf("create database %q of DATABASE_URL: %w", connConfig.Database, err)
 	}
 	return nil
+}
+
+// newRowCountHandler answers with the number of rows, in any table, that hold a "text" parameter of the query.
+// The end-to-end test of account deletion uses it.
+func newRowCountHandler(pool *pgxpool.Pool) http.HandlerFunc {
+	return func(w http.ResponseWriter, r *http.Request) {
+		rowCount, err := postgrestest.CountRowsContaining(r.Context(), pool, r.URL.Query()["text"]...)
+		if err != nil {
+			http.Error(w, err.Error(), http.StatusInternalServerError)
+			return
+		}
+		_, _ = fmt.Fprint(w, rowCount)
+	}
 }

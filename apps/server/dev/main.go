@@ -70,6 +70,7 @@ func runServer(ctx context.Context) error {
 	}
 	mux := http.NewServeMux()
 	mux.Handle("GET /dev/inbox", codeInbox)
+	mux.Handle("GET /dev/row-count", newRowCountHandler(pool))
 	mux.Handle("/", application.Handler)
 	application.Handler = allowLocalOrigins(mux)
 

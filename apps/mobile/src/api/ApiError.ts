@@ -1,7 +1,7 @@
 import { isAxiosError } from 'axios';
 import type { Problem } from './schema.gen';
 
-/** A failed request. `code` is the server's problem code, or `offline`, `timeout` or `unreachable`. */
+/** A failed request. `code` is the server's problem code, or `offline`, `timeout`, `unreachable` or `signed_out`. */
 export class ApiError extends Error {
   constructor(
     readonly code: string,

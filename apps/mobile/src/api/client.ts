@@ -1,6 +1,8 @@
+import { Mutex } from 'async-mutex';
 import axios, { type AxiosRequestConfig } from 'axios';
 import axiosRetry, { exponentialDelay } from 'axios-retry';
 import type { Services } from '@/services/services';
+import type { StoredTokens } from '@/services/tokenStorage';
 import type { SessionEndReason } from '@/store/sessionStore';
 import { ApiError, hasErrorCode, toApiError } from './ApiError';
 import type { AuthTokens } from './schema.gen';
@@ -28,7 +30,7 @@ export function createApiClient(
     retryCondition: (error) => !axios.isCancel(error) && (error.response?.status ?? 500) >= 500,
     retryDelay: (retryCount) => exponentialDelay(retryCount, undefined, RETRY_DELAY_FACTOR_MILLISECONDS),
   });
-  let pendingRefresh: Promise<string> | null = null;
+  const refreshMutex = new Mutex();
 
   async function sendPublic<Body>(request: AxiosRequestConfig): Promise<Body> {
     if (!connectivity.isOnline()) throw new ApiError('offline');
@@ -39,47 +41,61 @@ export function createApiClient(
     }
   }
 
-  async function refreshAccessToken(refusedAccessToken: string | undefined): Promise<string> {
-    try {
-      const tokens = await tokenStorage.load();
-      if (!tokens) throw new ApiError('invalid_token');
-      if (tokens.accessToken !== refusedAccessToken) return tokens.accessToken;
-      const { accessToken, refreshToken } = await sendPublic<AuthTokens>({
-        method: 'POST',
-        url: '/auth/refresh',
-        data: { refreshToken: tokens.refreshToken },
-      });
-      await tokenStorage.save({ accessToken, refreshToken });
-      return accessToken;
-    } catch (error) {
-      if (hasErrorCode(error, 'invalid_token')) onSessionEnd('expired');
-      throw error;
-    } finally {
-      pendingRefresh = null;
-    }
+  /** A request can outlive its account's session, and must then leave the next account's tokens alone. */
+  async function loadTokensOf(userId: string): Promise<StoredTokens> {
+    const tokens = await tokenStorage.load();
+    if (tokens?.userId !== userId) throw new ApiError('signed_out');
+    return tokens;
   }
 
-  function sendWithToken<Body>(request: AxiosRequestConfig, accessToken: string | undefined): Promise<Body> {
+  /** Refresh tokens rotate, so refreshes run one at a time, and those that waited reuse the first one's result. */
+  function refreshTokens(refusedTokens: StoredTokens): Promise<StoredTokens> {
+    return refreshMutex.runExclusive(async () => {
+      const storedTokens = await loadTokensOf(refusedTokens.userId);
+      if (storedTokens.accessToken !== refusedTokens.accessToken) return storedTokens;
+      const { accessToken, refreshToken, userId } = await sendPublic<AuthTokens>({
+        method: 'POST',
+        url: '/auth/refresh',
+        data: { refreshToken: storedTokens.refreshToken },
+      }).catch(async (error: unknown) => {
+        if (hasErrorCode(error, 'invalid_token')) await endSessionOf(storedTokens.userId, 'expired');
+        throw error;
+      });
+      await loadTokensOf(userId);
+      await tokenStorage.save({ accessToken, refreshToken, userId });
+      return { accessToken, refreshToken, userId };
+    });
+  }
+
+  async function endSessionOf(userId: string, reason: SessionEndReason): Promise<void> {
+    if ((await tokenStorage.load())?.userId === userId) onSessionEnd(reason);
+  }
+
+  function sendWithToken<Body>(request: AxiosRequestConfig, { accessToken }: StoredTokens): Promise<Body> {
     return sendPublic({ ...request, headers: { ...request.headers, Authorization: `Bearer ${accessToken}` } });
   }
 
-  async function sendWithRefresh<Body>(request: AxiosRequestConfig): Promise<Body> {
-    const accessToken = (await tokenStorage.load())?.accessToken;
+  async function sendWithRefresh<Body>(request: AxiosRequestConfig, tokens: StoredTokens): Promise<Body> {
     try {
-      return await sendWithToken<Body>(request, accessToken);
+      return await sendWithToken<Body>(request, tokens);
     } catch (error) {
       if (!hasErrorCode(error, 'invalid_token')) throw error;
-      // Refresh tokens rotate, so concurrent requests share one refresh.
-      pendingRefresh ??= refreshAccessToken(accessToken);
-      return sendWithToken<Body>(request, await pendingRefresh);
+      return sendWithToken<Body>(request, await refreshTokens(tokens));
     }
   }
 
   async function send<Body>(request: AxiosRequestConfig): Promise<Body> {
+    if (!connectivity.isOnline()) throw new ApiError('offline');
+    const tokens = await tokenStorage.load();
+    if (!tokens) {
+      // A phone restored from a backup has the cached session without the keychain's tokens.
+      onSessionEnd('expired');
+      throw new ApiError('signed_out');
+    }
     try {
-      return await sendWithRefresh<Body>(request);
+      return await sendWithRefresh<Body>(request, tokens);
     } catch (error) {
-      if (hasErrorCode(error, 'account_deleted')) onSessionEnd('account_deleted');
+      if (hasErrorCode(error, 'account_deleted')) await endSessionOf(tokens.userId, 'account_deleted');
       throw error;
     }
   }

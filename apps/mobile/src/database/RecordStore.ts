@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import isEqual from 'fast-deep-equal';
+import { FIELD_NAMES_BY_ENTITY_TYPE } from '@/api/entityFields.gen';
 import { chunk } from '@/domain/collections';
 import { ROWS_PER_STATEMENT, type RecordTable } from './RecordTable';
 import { localValues, outbox } from './schema';
@@ -52,8 +53,14 @@ export class RecordStore implements Transaction {
     );
     const rows = drafts.map((draft) => {
       const previous = previousRows.get(draft.id);
-      if (previous && hasSameFields(previous, draft)) return previous;
-      return { ...draft, updatedAt: this.getNextUpdatedAt(previous), deletedAt: null, deviceId: this.options.deviceId };
+      const fields = previous ? { ...pickUnknownFields(entityType, previous), ...draft } : draft;
+      if (previous && hasSameFields(previous, fields)) return previous;
+      return {
+        ...fields,
+        updatedAt: this.getNextUpdatedAt(previous),
+        deletedAt: null,
+        deviceId: this.options.deviceId,
+      };
     });
     await this.writeRows(
       entityType,
@@ -103,6 +110,12 @@ export class RecordStore implements Transaction {
     }
     this.changedEntityTypes.add(entityType);
   }
+}
+
+/** A push replaces the whole row, so an edit must carry over the fields that only a newer app knows. */
+function pickUnknownFields(entityType: EntityType, row: StoredRecord): object {
+  const knownNames: readonly string[] = FIELD_NAMES_BY_ENTITY_TYPE[entityType];
+  return Object.fromEntries(Object.entries(row).filter(([name]) => !knownNames.includes(name)));
 }
 
 function hasSameFields(previous: StoredRecord, draft: StoredRecord): boolean {

@@ -3,6 +3,7 @@ import { parseApiUrl } from './apiUrl';
 import { systemClock } from './clock';
 import { createCrashlyticsReporter } from './crashReporter/crashlyticsReporter';
 import { expoDatabaseFiles } from './expoDatabaseFiles';
+import { expoFileSharing } from './fileSharing/expoFileSharing';
 import { healthConnectSource } from './health/healthConnectSource';
 import { healthKitSource } from './health/healthKitSource';
 import { nativeBackgroundTimer } from './nativeBackgroundTimer';
@@ -19,6 +20,7 @@ export function createNativeServices(): Services {
     connectivity: createNetInfoConnectivity(),
     crashReporter: createCrashlyticsReporter(),
     databaseFiles: expoDatabaseFiles,
+    fileSharing: expoFileSharing,
     healthSource: Platform.OS === 'ios' ? healthKitSource : healthConnectSource,
     notifications: createNotifeeNotifications(),
     tokenStorage: secureTokenStorage,

@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { CrashReporter } from './crashReporter/crashReporter';
 import type { DatabaseFiles } from './databaseFiles';
+import type { FileSharing } from './fileSharing/fileSharing';
 import type { HealthSource } from './health/healthSource';
 import type { Notifications } from './notifications';
 import type { TokenStorage } from './tokenStorage';
@@ -16,6 +17,7 @@ export interface Services {
   connectivity: Connectivity;
   crashReporter: CrashReporter;
   databaseFiles: DatabaseFiles;
+  fileSharing: FileSharing;
   healthSource: HealthSource;
   notifications: Notifications;
   tokenStorage: TokenStorage;

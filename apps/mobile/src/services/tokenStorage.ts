@@ -1,6 +1,6 @@
 import type { AuthTokens } from '@/api/schema.gen';
 
-export type StoredTokens = Pick<AuthTokens, 'accessToken' | 'refreshToken'>;
+export type StoredTokens = Pick<AuthTokens, 'accessToken' | 'refreshToken' | 'userId'>;
 
 export interface TokenStorage {
   load(): Promise<StoredTokens | null>;

@@ -11,15 +11,23 @@ export interface Account {
 /** Why the app returned to sign-in without the user asking. */
 export type SessionEndReason = 'expired' | 'account_deleted';
 
+/** An account whose data must leave this phone. */
+export interface PendingWipe {
+  userId: string;
+  cause: 'signed_out' | 'account_deleted';
+}
+
 interface SessionState {
   deviceId: string;
   /** The cached session. Its tokens are in the token storage. */
   account: Account | null;
   endReason: SessionEndReason | null;
+  /** Stored with the end of the session, so that an interrupted wipe finishes at the next launch. */
+  pendingWipe: PendingWipe | null;
 }
 
 export const useSessionStore = create<SessionState>()(
-  persist((): SessionState => ({ deviceId: createRandomId(), account: null, endReason: null }), {
+  persist((): SessionState => ({ deviceId: createRandomId(), account: null, endReason: null, pendingWipe: null }), {
     name: 'session',
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
@@ -27,10 +35,25 @@ export const useSessionStore = create<SessionState>()(
 );
 
 export function beginSession(account: Account): void {
-  useSessionStore.setState({ account, endReason: null });
+  useSessionStore.setState(({ pendingWipe }) => ({
+    account,
+    endReason: null,
+    // A wipe that failed must not be retried on a database that is in use again.
+    pendingWipe: pendingWipe?.userId === account.userId ? null : pendingWipe,
+  }));
 }
 
-/** Returns to sign-in. The account's database stays on the phone. */
+/** Returns to sign-in. The account's data stays on the phone, unless the account was deleted. */
 export function endSession(endReason: SessionEndReason | null = null): void {
-  useSessionStore.setState({ account: null, endReason });
+  const { account } = useSessionStore.getState();
+  if (!account) return;
+  const pendingWipe: PendingWipe = { userId: account.userId, cause: 'account_deleted' };
+  useSessionStore.setState({ account: null, endReason, ...(endReason === 'account_deleted' && { pendingWipe }) });
+}
+
+/** Returns to sign-in at the user's request, and removes the account's data unless some of it has not synced. */
+export function endSessionWithWipe(): void {
+  const { account } = useSessionStore.getState();
+  if (account)
+    useSessionStore.setState({ account: null, pendingWipe: { userId: account.userId, cause: 'signed_out' } });
 }

@@ -19,6 +19,7 @@ export function createTestServices(clock: Clock): Services {
     connectivity: { isOnline: () => false, subscribe: subscribeToNothing },
     crashReporter: { setUserId: doNothing, reportError: doNothing },
     databaseFiles: { open: async () => openNodeConnection(), delete: doNothing },
+    fileSharing: { share: doNothing, deleteSharedFiles: doNothing },
     healthSource: {
       provider: 'apple_health',
       getAccess: async () => 'not_granted',

@@ -13,35 +13,24 @@ import (
 	"cumbre.app/server/internal/api"
 	"cumbre.app/server/internal/app/apptest"
 	"cumbre.app/server/internal/media"
+	"cumbre.app/server/internal/postgres/postgrestest"
 	"cumbre.app/server/internal/problem"
 )
 
-func countRows(t *testing.T, server *apptest.Server, query string, args ...any) int {
+func countRows(t *testing.T, server *apptest.Server, query string) int {
 	t.Helper()
 	var rowCount int
-	if err := server.Pool.QueryRow(t.Context(), query, args...).Scan(&rowCount); err != nil {
+	if err := server.Pool.QueryRow(t.Context(), query).Scan(&rowCount); err != nil {
 		t.Fatalf("%s: %v", query, err)
 	}
 	return rowCount
 }
 
-func listNames(t *testing.T, server *apptest.Server, query string) []string {
-	t.Helper()
-	rows, _ := server.Pool.Query(t.Context(), query)
-	names, err := pgx.CollectRows(rows, pgx.RowTo[string])
-	if err != nil {
-		t.Fatalf("%s: %v", query, err)
-	}
-	return names
-}
-
-// countRowsMentioning searches every column of every table in the catalog for the user's id or email.
 func countRowsMentioning(t *testing.T, server *apptest.Server, user api.AuthTokens) int {
 	t.Helper()
-	rowCount := 0
-	for _, table := range listNames(t, server, `SELECT quote_ident(tablename) FROM pg_tables WHERE schemaname = 'public'`) {
-		query := "SELECT count(*) FROM " + table + " AS item WHERE strpos(item::text, $1) > 0 OR strpos(item::text, $2) > 0"
-		rowCount += countRows(t, server, query, user.UserId.String(), user.Email)
+	rowCount, err := postgrestest.CountRowsContaining(t.Context(), server.Pool, user.UserId.String(), user.Email)
+	if err != nil {
+		t.Fatal(err)
 	}
 	return rowCount
 }
@@ -54,7 +43,7 @@ func deleteAccount(t *testing.T, server *apptest.Server, user api.AuthTokens) {
 func TestEveryUserIDColumnFollowsTheDeletionOfItsUser(t *testing.T) {
 	server := apptest.NewServer(t)
 
-	actual := listNames(t, server, `
+	rows, _ := server.Pool.Query(t.Context(), `
 		SELECT attrelid::regclass || '.' || attname
 		FROM pg_attribute JOIN pg_class ON pg_class.oid = attrelid
 		WHERE relkind = 'r' AND relnamespace = 'public'::regnamespace AND relname <> 'users' AND attname LIKE '%user_id'
@@ -62,9 +51,10 @@ func TestEveryUserIDColumnFollowsTheDeletionOfItsUser(t *testing.T) {
 				SELECT FROM pg_constraint
 				WHERE conrelid = attrelid AND attnum = ANY (conkey) AND confrelid = 'users'::regclass
 					AND confdeltype IN ('c', 'n'))`)
+	actual, err := pgx.CollectRows(rows, pgx.RowTo[string])
 
-	if len(actual) > 0 {
-		t.Errorf("columns %q lack REFERENCES users ON DELETE CASCADE or SET NULL", actual)
+	if err != nil || len(actual) > 0 {
+		t.Errorf("columns %q lack REFERENCES users ON DELETE CASCADE or SET NULL; error = %v", actual, err)
 	}
 }
 

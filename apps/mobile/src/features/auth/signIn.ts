@@ -18,7 +18,7 @@ export async function verifyCode(api: ApiClient, tokenStorage: TokenStorage, req
     url: '/auth/verify',
     data: request,
   });
-  await tokenStorage.save({ accessToken, refreshToken });
+  await tokenStorage.save({ accessToken, refreshToken, userId });
   return { userId, email };
 }
 

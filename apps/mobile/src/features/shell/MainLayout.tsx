@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ErrorState, Screen } from '@/components';
+import { SyncGate } from '@/features/account/SyncGate';
 import { useServices } from '@/services/services';
 import { useSessionStore } from '@/store/sessionStore';
 import { openAccountDatabase } from './accountDatabase';
@@ -24,8 +25,10 @@ function AccountStack({ userId }: { userId: string }): ReactElement {
   if (!query.data) return <Screen>{query.isError && <ErrorState onRetry={() => void query.refetch()} />}</Screen>;
   return (
     <AccountProviders database={query.data}>
-      <BackgroundTasks />
-      <Stack screenOptions={{ headerShown: false }} />
+      <SyncGate>
+        <BackgroundTasks />
+        <Stack screenOptions={{ headerShown: false }} />
+      </SyncGate>
     </AccountProviders>
   );
 }

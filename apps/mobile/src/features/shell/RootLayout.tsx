@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { ToastHost } from '@/components';
 import { useServices } from '@/services/services';
+import { useAccountWipe } from '@/features/account/accountWipe';
 import { useSessionStore } from '@/store/sessionStore';
 import { useTheme } from '@/theme';
 import { CrashScreen } from './CrashScreen';
@@ -16,6 +17,7 @@ function useCrashReportUser(): void {
 export function RootLayout(): ReactElement {
   const { colors, isDark } = useTheme();
   const isSignedIn = useSessionStore((state) => state.account !== null);
+  useAccountWipe();
   const navigationTheme = isDark ? DarkTheme : DefaultTheme;
   useCrashReportUser();
   return (

@@ -18,3 +18,14 @@ export function openAccountDatabase({ clock, databaseFiles }: Services, userId: 
     return database;
   });
 }
+
+/** Closes the account's database if it is open, and deletes its file. */
+export function deleteAccountDatabase({ databaseFiles }: Services, userId: string): Promise<void> {
+  return mutex.runExclusive(async () => {
+    if (current?.userId === userId) {
+      await current.database.close();
+      current = null;
+    }
+    await databaseFiles.delete(userId);
+  });
+}
