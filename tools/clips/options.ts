@@ -1,6 +1,9 @@
+import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { EXERCISES, getExercise } from '@/catalog/exercises';
 import type { Exercise } from '@/domain/exercise';
+
+export const APP_DIRECTORY = join(import.meta.dirname, '../../apps/mobile');
 
 interface Options {
   meshDirectory: string;

@@ -5,9 +5,9 @@ import { EXERCISES } from '@/catalog/exercises';
 import type { Exercise } from '@/domain/exercise';
 import { encodeClip, encodeThumbnail, FRAME_RATE } from './ffmpeg';
 import { loadFigure, type Figure } from './figure/loadFigure';
-import { getItem } from './math';
+import { getItem } from './lookup';
 import { createTimeline } from './movements/timeline';
-import { parseOptions } from './options';
+import { APP_DIRECTORY, parseOptions } from './options';
 import { renderFrame } from './render/renderFrame';
 import { buildSceneMesh, createScene, createStage, getHighlights, getMovement, listReachErrors } from './scene';
 
@@ -17,7 +17,6 @@ const CLIP_SIZE = 720;
 const THUMBNAIL_SIZE = 240;
 const FINGERPRINT_PROGRESSES = [0, 0.13, 0.31, 0.5, 0.69, 0.87, 1];
 
-const APP_DIRECTORY = join(import.meta.dirname, '../../apps/mobile');
 const ASSET_DIRECTORY = join(APP_DIRECTORY, 'assets/exercises');
 const REGISTRY_PATH = join(APP_DIRECTORY, 'src/catalog/exerciseMedia.gen.ts');
 const FINGERPRINTS_PATH = join(import.meta.dirname, 'fingerprints.gen.json');

@@ -11,7 +11,7 @@ import { createSceneMesh, type SceneMesh } from './render/sceneMesh';
 import type { Highlights } from './render/skinShader';
 import { solvePose, type SolvedPose } from './rig/solvePose';
 
-export interface Scene {
+interface Scene {
   body: SolvedPose;
   parts: Part[];
 }

@@ -8,7 +8,8 @@ import {
   type Vector3,
 } from 'three';
 import { RoundedBoxGeometry } from 'three/addons/geometries/RoundedBoxGeometry.js';
-import { createRotation, getDirection, getItem, toVector, X_AXIS, Y_AXIS, type Point } from '../math';
+import { getItem } from '../lookup';
+import { createRotation, getDirection, toVector, X_AXIS, Y_AXIS, type Point } from '../math';
 import { MATERIALS, type Material } from '../render/materials';
 
 /** A piece of equipment, with its geometry in world coordinates. */

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Vector3 } from 'three';
-import { getEntry, getItem } from '../math';
+import { getEntry, getItem } from '../lookup';
 
 export interface Vertex {
   position: Vector3;

@@ -1,11 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { BufferAttribute, BufferGeometry, MathUtils, Vector3 } from 'three';
-import { getEntry, getItem } from '../math';
+import { getEntry, getItem } from '../lookup';
 import { loadBaseMesh, type QuadMesh, type RestSkeleton, type Vertex } from './loadBaseMesh';
 import { ARM_BONE_PATTERN, calculateMuscleField, sumWeights, type MuscleField } from './muscleField';
 import { subdivideMesh } from './subdivideMesh';
 
-export interface SkinVertex {
+interface SkinVertex {
   position: Vector3;
   influences: { boneIndex: number; weight: number }[];
   /** 0 is linear blend skinning and 1 is dual quaternion skinning. */

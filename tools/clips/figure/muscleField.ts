@@ -1,11 +1,12 @@
 import { Box2, MathUtils, Vector2, type Vector3 } from 'three';
-import { getDirection, getEntry, getItem, orthogonalize } from '../math';
+import { getEntry, getItem } from '../lookup';
+import { getDirection, orthogonalize } from '../math';
 import type { RestBone, RestSkeleton, Vertex } from './loadBaseMesh';
 
 type Projection = 'front' | 'back' | 'torso' | 'leg' | 'arm' | 'forearm';
 type Coordinates = [number, number];
 
-export interface MuscleOutline {
+interface MuscleOutline {
   muscle: string;
   projection: Projection;
   polygon: Coordinates[];
@@ -49,7 +50,7 @@ function toCentimeters(projection: Projection, [first, second]: Coordinates): Ve
 }
 
 /** Applies one step of Chaikin's corner cutting. */
-export function roundCorners(polygon: Vector2[]): Vector2[] {
+function roundCorners(polygon: Vector2[]): Vector2[] {
   return polygon.flatMap((point, index) => {
     const next = getItem(polygon, (index + 1) % polygon.length);
     return [point.clone().lerp(next, 0.25), point.clone().lerp(next, 0.75)];

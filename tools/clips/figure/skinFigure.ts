@@ -1,5 +1,5 @@
 import { Quaternion, Vector3, Vector4 } from 'three';
-import { getEntry, getItem } from '../math';
+import { getEntry, getItem } from '../lookup';
 import type { BoneTransforms } from '../rig/transform';
 import type { Figure } from './loadFigure';
 

@@ -1,5 +1,5 @@
 import { Vector3 } from 'three';
-import { getEntry, getItem } from '../math';
+import { getEntry, getItem } from '../lookup';
 import type { QuadMesh, Vertex } from './loadBaseMesh';
 
 type WeightedVertex = [vertex: Vertex, factor: number];

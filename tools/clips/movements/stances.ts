@@ -12,9 +12,9 @@ export const UP: Point = [0, 1, 0];
 export const FORWARD: Point = [0, 0, 1];
 
 /** Meters with straight limbs. */
-export const ARM_REACH = 0.62;
-export const LEG_LENGTH = 0.864;
-export const TRUNK_LENGTH = 0.448;
+const ARM_REACH = 0.62;
+const LEG_LENGTH = 0.864;
+const TRUNK_LENGTH = 0.448;
 
 export const STANDING = { pelvis: [0, 0.934, 0.01], legs: { foot: [0.15, 0, 0] } } satisfies Stance;
 export const STAGGERED: Stance = {

@@ -1,4 +1,5 @@
-import { getItem, type Point } from '../math';
+import { getItem } from '../lookup';
+import type { Point } from '../math';
 
 /** Returns the value at the current frame of a property that has evenly spaced keyframes. */
 export interface Tween {

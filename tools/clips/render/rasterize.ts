@@ -43,8 +43,22 @@ function calculateEdgeArea(points: Float32Array, from: number, to: number, colum
   );
 }
 
-/** Sets the weights of `point` to those of a pixel in its triangle. */
-export function setBarycentricWeights(point: SurfacePoint, points: Float32Array, column: number, row: number): void {
+export function createSurfacePoint(): SurfacePoint {
+  return { a: 0, b: 0, c: 0, weightA: 0, weightB: 0, weightC: 0 };
+}
+
+/** Sets `point` to the pixel at (`column`, `row`) of the triangle at `triangleOffset`. */
+export function setSurfacePoint(
+  point: SurfacePoint,
+  points: Float32Array,
+  indices: Uint32Array,
+  triangleOffset: number,
+  column: number,
+  row: number,
+): void {
+  point.a = indices[triangleOffset] ?? 0;
+  point.b = indices[triangleOffset + 1] ?? 0;
+  point.c = indices[triangleOffset + 2] ?? 0;
   const areaA = calculateEdgeArea(points, point.b, point.c, column, row);
   const areaB = calculateEdgeArea(points, point.c, point.a, column, row);
   const area = areaA + areaB + calculateEdgeArea(points, point.a, point.b, column, row);

@@ -1,7 +1,7 @@
 import { Color } from 'three';
 import { getPixelMatrix } from './camera';
 import { createSurfaceShader, type Stage } from './lighting';
-import { rasterize, setBarycentricWeights, transformPoints, type SurfacePoint } from './rasterize';
+import { createSurfacePoint, rasterize, setSurfacePoint, transformPoints } from './rasterize';
 import type { SceneMesh } from './sceneMesh';
 import { createFloorSampler } from './shadows';
 
@@ -27,7 +27,7 @@ export function renderFrame(stage: Stage, mesh: SceneMesh, size: number): Uint8A
   const { depths, triangleOffsets } = rasterize(points, mesh.indices, sampleSize);
   const shadeSurface = createSurfaceShader(stage, mesh);
   const sampleFloor = createFloorSampler(mesh, stage.view, size);
-  const point: SurfacePoint = { a: 0, b: 0, c: 0, weightA: 0.5, weightB: 0.5, weightC: 0.5 };
+  const point = createSurfacePoint();
   const skinIndexCount = stage.figure.indices.length;
   const pixels = new Uint8Array(size * size * 3);
   let color = new Color();
@@ -51,10 +51,7 @@ export function renderFrame(stage: Stage, mesh: SceneMesh, size: number): Uint8A
         triangleOffset < skinIndexCount ? (depths[sampleRow * sampleSize + sampleColumn] ?? 0) : Infinity;
       const isShaded = triangleOffset === shadedOffset || Math.abs(skinDepth - shadedSkinDepth) < SHARED_SHADING_DEPTH;
       if (!isShaded) {
-        point.a = mesh.indices[triangleOffset] ?? 0;
-        point.b = mesh.indices[triangleOffset + 1] ?? 0;
-        point.c = mesh.indices[triangleOffset + 2] ?? 0;
-        setBarycentricWeights(point, points, sampleColumn, sampleRow);
+        setSurfacePoint(point, points, mesh.indices, triangleOffset, sampleColumn, sampleRow);
         color = shadeSurface(point);
         shadedOffset = triangleOffset;
         shadedSkinDepth = skinDepth;

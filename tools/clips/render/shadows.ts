@@ -1,5 +1,5 @@
 import { MathUtils, Matrix3, Matrix4 } from 'three';
-import { getItem } from '../math';
+import { getItem } from '../lookup';
 import { getPixelMatrix, type View } from './camera';
 import { interpolateAttribute, rasterize, transformPoints, type SurfacePoint } from './rasterize';
 import type { SceneMesh } from './sceneMesh';

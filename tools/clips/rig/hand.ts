@@ -1,16 +1,7 @@
 import { Quaternion, type Vector3 } from 'three';
 import type { RestSkeleton } from '../figure/loadBaseMesh';
-import {
-  createBasis,
-  createRotation,
-  getDirection,
-  getEntry,
-  getItem,
-  toVector,
-  X_AXIS,
-  Y_AXIS,
-  type Point,
-} from '../math';
+import { getEntry, getItem } from '../lookup';
+import { createBasis, createRotation, getDirection, toVector, X_AXIS, Y_AXIS, type Point } from '../math';
 import { alignBone } from './limb';
 import type { HandShape } from './pose';
 import { attachBone, type Transform } from './transform';

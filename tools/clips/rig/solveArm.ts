@@ -1,10 +1,10 @@
 import { MathUtils, Quaternion, type Vector3 } from 'three';
 import type { RestSkeleton } from '../figure/loadBaseMesh';
+import { getEntry } from '../lookup';
 import {
   createBasis,
   createRotation,
   getDirection,
-  getEntry,
   orthogonalize,
   toVector,
   Y_AXIS,
@@ -16,7 +16,7 @@ import { alignBone, getBoneLength, solveLimbAngles, solveLimbTarget, type LimbDi
 import type { ArmPose, ArmTarget } from './pose';
 import { applyTransform, attachBone, createChildTransform, type Transform } from './transform';
 
-export interface SolvedArm {
+interface SolvedArm {
   /** The keys have no side suffix. */
   bones: Record<string, Transform>;
   /** Maps hand space, with its origin moved to the contact point, to world coordinates. */

@@ -1,6 +1,7 @@
 import { MathUtils, Quaternion, type Vector3 } from 'three';
 import type { RestSkeleton } from '../figure/loadBaseMesh';
-import { createBasis, createRotation, getEntry, toVector, X_AXIS, Y_AXIS } from '../math';
+import { getEntry } from '../lookup';
+import { createBasis, createRotation, toVector, X_AXIS, Y_AXIS } from '../math';
 import { alignBone, getBoneLength, solveLimbAngles, solveLimbTarget, type LimbDirections } from './limb';
 import type { FreeLeg, LegPose, PlantedLeg } from './pose';
 import { applyTransform, attachBone, createChildTransform, createTransform, type Transform } from './transform';

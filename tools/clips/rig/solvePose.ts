@@ -1,6 +1,7 @@
 import { Euler, MathUtils, Quaternion, type Vector3 } from 'three';
 import type { RestSkeleton } from '../figure/loadBaseMesh';
-import { createRotation, getEntry, mirrorVector, toVector, X_AXIS, Y_AXIS, type Point } from '../math';
+import { getEntry } from '../lookup';
+import { createRotation, mirrorVector, toVector, X_AXIS, Y_AXIS, type Point } from '../math';
 import type { ArmPose, Bilateral, LegPose, Pose } from './pose';
 import { solveArm } from './solveArm';
 import { solveLeg } from './solveLeg';
