@@ -28,6 +28,8 @@ export function createDevServices(): Services {
     fileSharing: browserFileSharing,
     healthSource: fakeHealthSource,
     notifications: fakeNotifications,
+    // The preview copies the text in place of opening the share sheet.
+    textSharing: { shareText: (text) => navigator.clipboard.writeText(text) },
     tokenStorage: browserTokenStorage,
   };
 }

@@ -2,7 +2,9 @@ import type { UnitSystem, Weight } from '@/api/schema.gen';
 
 export type WeightUnit = Weight['unit'];
 
-const GRAMS_PER_UNIT: Record<WeightUnit, number> = { kg: 1000, lb: 453.59237 };
+export const GRAMS_PER_POUND = 453.59237;
+export const GRAMS_PER_OUNCE = GRAMS_PER_POUND / 16;
+const GRAMS_PER_UNIT: Record<WeightUnit, number> = { kg: 1000, lb: GRAMS_PER_POUND };
 export const METERS_PER_MILE = 1609.344;
 export const CENTIMETERS_PER_INCH = 2.54;
 

@@ -7,6 +7,7 @@ import { expoFileSharing } from './fileSharing/expoFileSharing';
 import { healthConnectSource } from './health/healthConnectSource';
 import { healthKitSource } from './health/healthKitSource';
 import { nativeBackgroundTimer } from './nativeBackgroundTimer';
+import { nativeTextSharing } from './nativeTextSharing';
 import { createNetInfoConnectivity } from './netInfoConnectivity';
 import { createNotifeeNotifications } from './notifeeNotifications';
 import { secureTokenStorage } from './secureTokenStorage';
@@ -23,6 +24,7 @@ export function createNativeServices(): Services {
     fileSharing: expoFileSharing,
     healthSource: Platform.OS === 'ios' ? healthKitSource : healthConnectSource,
     notifications: createNotifeeNotifications(),
+    textSharing: nativeTextSharing,
     tokenStorage: secureTokenStorage,
   };
 }

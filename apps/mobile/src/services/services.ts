@@ -7,6 +7,7 @@ import type { DatabaseFiles } from './databaseFiles';
 import type { FileSharing } from './fileSharing/fileSharing';
 import type { HealthSource } from './health/healthSource';
 import type { Notifications } from './notifications';
+import type { TextSharing } from './textSharing';
 import type { TokenStorage } from './tokenStorage';
 
 /** Everything outside the app's own code that differs between a phone, the preview and a test. */
@@ -20,6 +21,7 @@ export interface Services {
   fileSharing: FileSharing;
   healthSource: HealthSource;
   notifications: Notifications;
+  textSharing: TextSharing;
   tokenStorage: TokenStorage;
 }
 

@@ -36,6 +36,7 @@ export function createTestServices(clock: Clock): Services {
       cancelAll: doNothing,
       subscribeToTaps: subscribeToNothing,
     },
+    textSharing: { shareText: doNothing },
     tokenStorage: {
       load: async () => tokens,
       save: async (nextTokens) => {

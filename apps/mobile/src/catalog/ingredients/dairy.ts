@@ -12,7 +12,7 @@ export const DAIRY_TABLES: readonly IngredientTable[] = [
       ['kefir', '01289', 'kefir, low-fat', 'kéfir, semidesnatado', 'glass', 245],
       ['cottage_cheese', '01015', 'cottage cheese, 2% fat', 'queso cottage, 2 % de grasa', 'cup', 226, { portion: [75, 150, 300, 25] }],
       ['soy_yogurt', '16252', 'soy yogurt', 'yogur de soja', 'container', 125, { storeSection: 'chilled', strictestDiet: 'vegan', allergens: ['soy'] }],
-      ['silken_tofu', '16162', 'silken tofu', 'tofu sedoso', 'slice', 84, { storeSection: 'chilled', strictestDiet: 'vegan', allergens: ['soy'] }],
+      ['silken_tofu', '16162', 'silken tofu', 'tofu sedoso', 'serving', 84, { storeSection: 'chilled', strictestDiet: 'vegan', allergens: ['soy'] }],
     ],
   },
   {
@@ -31,15 +31,15 @@ export const DAIRY_TABLES: readonly IngredientTable[] = [
   {
     group: 'cheese', storeSection: 'dairy', strictestDiet: 'vegetarian', allergens: ['milk'], portion: [15, 30, 70, 5],
     rows: [
-      ['mozzarella', '01028', 'mozzarella, part-skim', 'mozzarella, semidesnatada', 'slice', 28, { portion: [30, 60, 125, 5] }],
+      ['mozzarella', '01028', 'mozzarella, part-skim', 'mozzarella, semidesnatada', 'thin_slice', 28, { portion: [30, 60, 125, 5] }],
       ['feta', '01019', 'feta', 'queso feta', 'serving', 28, { portion: [20, 40, 80, 5] }],
       ['ricotta', '01037', 'ricotta, part-skim', 'requesón', 'cup', 246, { portion: [50, 100, 200, 10] }],
-      ['queso_fresco', '01228', 'queso fresco', 'queso fresco', 'slice', 30, { portion: [25, 50, 100, 5] }],
-      ['goat_cheese', '01159', 'goat cheese, soft', 'queso de cabra, de rulo', 'slice', 28],
-      ['cheddar', '01009', 'cheddar', 'queso cheddar', 'slice', 28],
-      ['gouda', '01022', 'Gouda', 'queso gouda', 'slice', 28],
-      ['edam', '01018', 'Edam', 'queso edam', 'slice', 28],
-      ['swiss_cheese', '01040', 'Swiss cheese', 'queso emmental', 'slice', 28],
+      ['queso_fresco', '01228', 'queso fresco', 'queso fresco', 'thin_slice', 30, { portion: [25, 50, 100, 5] }],
+      ['goat_cheese', '01159', 'goat cheese, soft', 'queso de cabra, de rulo', 'thin_slice', 28],
+      ['cheddar', '01009', 'cheddar', 'queso cheddar', 'thin_slice', 28],
+      ['gouda', '01022', 'Gouda', 'queso gouda', 'thin_slice', 28],
+      ['edam', '01018', 'Edam', 'queso edam', 'thin_slice', 28],
+      ['swiss_cheese', '01040', 'Swiss cheese', 'queso emmental', 'thin_slice', 28],
       ['brie', '01006', 'Brie', 'queso brie', 'serving', 28],
       ['cream_cheese', '01017', 'cream cheese', 'queso crema', 'tablespoon', 15],
       // Parmesan is made with animal rennet.

@@ -54,6 +54,7 @@ export type HouseholdUnit =
   | 'piece'
   | 'fillet'
   | 'slice'
+  | 'thin_slice'
   | 'cup'
   | 'glass'
   | 'tablespoon'

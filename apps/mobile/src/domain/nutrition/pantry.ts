@@ -11,6 +11,8 @@ export interface PantryStock {
   reservations: (MealKey & { grams: number })[];
   /** `stockGrams` minus the reservations. */
   freeGrams: number;
+  /** Meals do not draw on a product that has one of the user's allergens, whatever ingredient it is linked to. */
+  hasAllergen: boolean;
 }
 
 export interface PantryInput {
@@ -30,11 +32,6 @@ function wasEatenAfterCount(meal: Meal, item: PantryItem): boolean {
   return meal.eatenAt !== null && meal.eatenAt > item.countedAt && meal.date >= item.countedDate;
 }
 
-/** Meals do not draw on a product that has one of the user's allergens, whatever ingredient it is linked to. */
-function isUsable(item: PantryItem, allergies: readonly Allergen[]): boolean {
-  return !item.product?.allergens.some((allergen) => allergies.includes(allergen));
-}
-
 /** Derives each item's stock and reservations. Nothing is stored, so nothing can be subtracted twice. */
 export function calculatePantry({ items, meals, allergies, today }: PantryInput): PantryStock[] {
   const stocks = sortBy(items, (item) => item.id).map((item): PantryStock => ({
@@ -42,8 +39,9 @@ export function calculatePantry({ items, meals, allergies, today }: PantryInput)
     stockGrams: item.quantityG,
     reservations: [],
     freeGrams: item.quantityG,
+    hasAllergen: item.product?.allergens.some((allergen) => allergies.includes(allergen)) ?? false,
   }));
-  const usableStocks = stocks.filter((stock) => isUsable(stock.item, allergies));
+  const usableStocks = stocks.filter((stock) => !stock.hasAllergen);
   const stocksByIngredient = groupBy(usableStocks, (stock) => stock.item.ingredientId);
 
   function drawMeal(meal: Meal): void {
@@ -68,10 +66,10 @@ export function calculatePantry({ items, meals, allergies, today }: PantryInput)
 }
 
 /** Returns the unreserved grams that new meals can use, by ingredient id. */
-export function sumFreeStock(stocks: readonly PantryStock[], allergies: readonly Allergen[]): Map<string, number> {
+export function sumFreeStock(stocks: readonly PantryStock[]): Map<string, number> {
   const gramsById = new Map<string, number>();
-  for (const { item, freeGrams } of stocks) {
-    if (item.ingredientId === null || freeGrams === 0 || !isUsable(item, allergies)) continue;
+  for (const { item, freeGrams, hasAllergen } of stocks) {
+    if (item.ingredientId === null || freeGrams === 0 || hasAllergen) continue;
     gramsById.set(item.ingredientId, (gramsById.get(item.ingredientId) ?? 0) + freeGrams);
   }
   return gramsById;

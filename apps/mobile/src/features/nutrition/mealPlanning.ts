@@ -63,7 +63,7 @@ export async function planWeek(transaction: Transaction, { today, weekStart, mod
   const pantryInput = await loadPantryInput(context);
   // Earlier weeks and the kept meals reserve stock first. Later weeks get what is left.
   const reservingMeals = [...pantryInput.meals.filter((meal) => meal.date < weekStart), ...keptMeals];
-  const stock = sumFreeStock(calculatePantry({ ...pantryInput, meals: reservingMeals }), restrictions.allergies);
+  const stock = sumFreeStock(calculatePantry({ ...pantryInput, meals: reservingMeals }));
   // The stored recipes are part of the seed, so that regenerating gives another week and two phones give the same.
   const seed = [weekStart, ...storedMeals.map((meal) => meal.recipeId)].join();
   const meals = generateMeals({

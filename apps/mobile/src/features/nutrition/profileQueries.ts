@@ -1,11 +1,11 @@
 import type { Macros } from '@/api/schema.gen';
 import type { QueryContext, RecordReader } from '@/database';
 import type { CalendarDate } from '@/domain/calendar';
-import { sortBy } from '@/domain/collections';
 import type { FoodRestrictions } from '@/domain/nutrition/restrictions';
 import { calculateTargets, type TargetCalculation } from '@/domain/nutrition/targets';
 import { toKilograms } from '@/domain/units';
 import { loadAllergies, loadProfile, loadSettings } from '@/features/profile/queries';
+import { loadCurrentGoal } from '@/features/training/queries';
 
 export async function loadFoodRestrictions(reader: RecordReader): Promise<FoodRestrictions> {
   const excludedIngredients = await reader.listRecords('excludedIngredient');
@@ -20,7 +20,7 @@ export async function loadFoodRestrictions(reader: RecordReader): Promise<FoodRe
 export async function loadTargetCalculation({ reader, today }: QueryContext): Promise<TargetCalculation | null> {
   const { settings, bodyWeight } = await loadProfile(reader);
   const { sex, birthYear, heightCm, isPregnantOrBreastfeeding = false } = settings;
-  const goal = sortBy(await reader.listRecords('goal'), (row) => row.createdAt).at(-1);
+  const goal = await loadCurrentGoal(reader);
   if (!goal || !bodyWeight || !sex || !birthYear || !heightCm) return null;
   return calculateTargets({
     sex,

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useHealthImportTask } from '@/features/health/useHealthImport';
+import { useMealPlanUpdates } from '@/features/nutrition/useMealPlanUpdates';
 import { useAchievementTask } from '@/features/progress/useAchievementTask';
 import { useReminderTask } from '@/features/reminders/useReminderTask';
 import { useServices } from '@/services/services';
@@ -14,6 +15,7 @@ function useNotificationTaps(): void {
 export function BackgroundTasks(): null {
   useNotificationTaps();
   useHealthImportTask();
+  useMealPlanUpdates();
   useAchievementTask();
   useReminderTask();
   return null;

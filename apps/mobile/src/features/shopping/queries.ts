@@ -8,6 +8,7 @@ import { buildShoppingList, type ShoppingLine } from '@/domain/nutrition/shoppin
 import { loadPantryInput } from '@/features/pantry/queries';
 
 export interface ShoppingList {
+  weekStart: CalendarDate;
   hasMeals: boolean;
   /** The lines to buy or already checked. */
   lines: ShoppingLine[];
@@ -30,7 +31,8 @@ export async function loadShoppingList(context: QueryContext, weekStart: Calenda
   });
   const isCovered = (line: ShoppingLine): boolean => line.missingGrams === 0 && line.checkedGrams === null;
   return {
-    hasMeals: pantryInput.meals.some((meal) => meal.date >= weekStart && getWeekStart(meal.date) === weekStart),
+    weekStart,
+    hasMeals: pantryInput.meals.some((meal) => meal.date >= today && getWeekStart(meal.date) === weekStart),
     lines: lines.filter((line) => !isCovered(line)),
     coveredLines: lines.filter(isCovered),
     customItems: sortBy(await reader.listRecords('customShoppingItem'), (item) => item.name.toLowerCase()),

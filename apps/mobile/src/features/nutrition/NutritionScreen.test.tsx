@@ -1,0 +1,60 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { createTestContext } from '@/testing/createTestContext';
+import { CHICKEN_BOWL_ITEMS } from '@/testing/nutritionFixtures';
+import { renderScreen } from '@/testing/renderScreen';
+import { createTestPlan } from '@/testing/trainingDriver';
+import { saveMealContent, updateMealPlan } from './commands';
+import { NutritionScreen } from './NutritionScreen';
+
+async function renderDay(items = CHICKEN_BOWL_ITEMS) {
+  const context = await createTestContext();
+  await createTestPlan(context);
+  await updateMealPlan(context);
+  await saveMealContent(context, { date: '2027-01-04', slot: 'lunch', recipeId: 'rice_bowl', items });
+  renderScreen(<NutritionScreen />, context);
+  return within(await screen.findByTestId('meal-lunch'));
+}
+
+async function submitChickenAmount(text) {
+  const lunch = await renderDay();
+  fireEvent.press(lunch.getByRole('button', { name: /Swap Chicken breast/ }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Edit amount' }));
+  fireEvent.changeText(screen.getByLabelText('Amount'), text);
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+}
+
+it('counts a meal after one tap on its check', async () => {
+  await renderDay();
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Lunch eaten' }));
+
+  expect(await screen.findByText('45 / 156 g')).toBeOnTheScreen();
+});
+
+it('saves grams typed with a decimal comma', async () => {
+  await submitChickenAmount(' 182,4 ');
+
+  expect(await screen.findByRole('button', { name: /Swap Chicken breast, raw, 182.g/ })).toBeOnTheScreen();
+});
+
+it('keeps an absurd amount and names the allowed range', async () => {
+  await submitChickenAmount('90000');
+
+  expect(await screen.findByText('Enter a value from 0 to 2000.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('90000');
+});
+
+it('shows the shortfall of a day that is under its targets', async () => {
+  await renderDay(CHICKEN_BOWL_ITEMS.map((item) => ({ ...item, grams: 5 })));
+
+  expect(screen.getByText(/kcal short/)).toBeOnTheScreen();
+});
+
+it('plans next week on request', async () => {
+  await renderDay();
+  fireEvent.press(screen.getByRole('button', { name: 'Following week' }));
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Plan next week' }));
+
+  expect(await screen.findByTestId('meal-dinner')).toBeOnTheScreen();
+});

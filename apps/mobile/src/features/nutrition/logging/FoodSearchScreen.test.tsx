@@ -1,0 +1,38 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useLocalSearchParams } from 'expo-router';
+import { writeAllergies } from '@/features/profile/commands';
+import { createTestContext } from '@/testing/createTestContext';
+import { renderScreen } from '@/testing/renderScreen';
+import { FoodSearchScreen } from './FoodSearchScreen';
+
+async function openFood(query, name) {
+  const context = await createTestContext();
+  await context.database.runTransaction((transaction) => writeAllergies(transaction, ['peanuts']));
+  useLocalSearchParams.mockReturnValue({ query });
+  renderScreen(<FoodSearchScreen />, context);
+  fireEvent.press(await screen.findByText(name));
+  return context;
+}
+
+it('logs a food in a household measure', async () => {
+  const { database } = await openFood('platano', 'Banana');
+  fireEvent.press(screen.getByRole('radio', { name: /1 piece/ }));
+  fireEvent.changeText(screen.getByLabelText('Amount'), '1,5');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Log as eaten' }));
+
+  await screen.findByText('Logged Banana.');
+  expect(await database.listRecords('eatenFood')).toMatchObject([{ foodId: 'banana', grams: 177 }]);
+});
+
+it('names the allergen of a curated food', async () => {
+  await openFood('peanut butter', 'Peanut butter');
+
+  expect(await screen.findByText(/Contains peanuts/)).toBeOnTheScreen();
+});
+
+it('says that the allergens of a USDA food are unknown', async () => {
+  await openFood('croissant', 'Croissants, butter');
+
+  expect(await screen.findByText(/no allergen or diet data/)).toBeOnTheScreen();
+});
