@@ -6,7 +6,7 @@ import type { CommandContext } from '@/database';
 import { showToast } from '@/store/toastStore';
 import { useCommandContext } from './DatabaseProvider';
 
-const DOUBLE_TAP_MILLISECONDS = 500;
+export const DOUBLE_TAP_MILLISECONDS = 500;
 
 interface Command<Input, Result> {
   /** Runs the command, and then `onSuccess`. A failure shows a toast. A double tap with equal input runs once. */

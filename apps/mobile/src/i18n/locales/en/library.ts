@@ -1,1 +1,23 @@
-export const library = {};
+export const library = {
+  title: 'Exercise library',
+  search: 'Search exercises',
+  allMuscles: 'All muscles',
+  allEquipment: 'All equipment',
+  empty: {
+    title: 'No exercise matches',
+    message: 'Try another word, or a different muscle or equipment.',
+    action: 'Show all exercises',
+  },
+  playClip: 'Play the demonstration',
+  pauseClip: 'Pause the demonstration',
+  cues: 'How to do it',
+  muscles: 'What it works',
+  primaryMuscle: 'Target muscle',
+  secondaryMuscles: 'Also works',
+  stressedAreas: 'Replaced if you report pain in',
+  history: 'Your records',
+  noHistory: { title: 'Nothing logged yet', message: 'Your best sets appear here after your first session with it.' },
+  bestSet: 'Best set',
+  heaviestSet: 'Heaviest',
+  substitutes: 'Substitutes',
+};

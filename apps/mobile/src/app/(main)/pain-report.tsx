@@ -1,0 +1,1 @@
+export { PainReportScreen as default } from '@/features/checkIn/PainReportScreen';

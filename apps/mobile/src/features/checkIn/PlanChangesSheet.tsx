@@ -1,0 +1,76 @@
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Adjustment } from '@/api/schema.gen';
+import { Button, Column, DividedList, ListRow, navigateBack, Notice, Pill, Sheet } from '@/components';
+import { MAX_EFFORT_THRESHOLD, VOLUME_CUT_PERCENT } from '@/domain/adaptation/thresholds';
+
+const LEADING_RULES: readonly Adjustment['rule'][] = ['pain_swap', 'volume_down'];
+
+interface PlanChangesSheetProps {
+  adjustments: readonly Adjustment[];
+  earnedXp?: number;
+  /** Says that another maximum effort would lighten the next week. */
+  hasUnpairedMaxEffort?: boolean;
+  onClose: () => void;
+}
+
+/** Shows the entries that a check-in or a pain report appended. Every way out of it also leaves the screen below. */
+export function PlanChangesSheet({
+  adjustments,
+  earnedXp,
+  hasUnpairedMaxEffort,
+  onClose,
+}: PlanChangesSheetProps): ReactElement {
+  const { t } = useTranslation(['checkIn', 'training', 'common']);
+  const rows = [...adjustments].sort(
+    (first, second) => LEADING_RULES.indexOf(second.rule) - LEADING_RULES.indexOf(first.rule),
+  );
+  const needsEvaluation = adjustments.some(
+    ({ explanation }) => explanation.code === 'pain_swap' && explanation.parameters.evaluationAreas.length > 0,
+  );
+
+  function leave(href?: Href): void {
+    onClose();
+    if (href) router.replace(href);
+    else navigateBack();
+  }
+
+  return (
+    <Sheet
+      title={t(rows.length > 0 ? 'result.changed' : 'result.unchanged')}
+      subtitle={rows.length > 0 ? undefined : t('result.unchangedMessage')}
+      accessory={earnedXp ? <Pill tone="recovery" icon="sparkles" label={`+${earnedXp} XP`} /> : null}
+      onClose={() => leave()}
+    >
+      {rows.length > 0 && (
+        <DividedList>
+          {rows.map((adjustment) => (
+            <ListRow
+              key={adjustment.id}
+              title={t('result.openLog')}
+              onPress={() =>
+                leave({ pathname: '/adjustments/[adjustmentId]', params: { adjustmentId: adjustment.id } })
+              }
+            />
+          ))}
+        </DividedList>
+      )}
+      {needsEvaluation && <Notice icon="medkit" tone="health" message={t('training:restriction.evaluation')} />}
+      {hasUnpairedMaxEffort && (
+        <Notice
+          icon="flame"
+          tone="effort"
+          title={t('result.maxEffortTitle')}
+          message={t('result.maxEffortMessage', { threshold: MAX_EFFORT_THRESHOLD, percent: VOLUME_CUT_PERCENT })}
+        />
+      )}
+      <Column gap="xs">
+        <Button label={t('common:done')} onPress={() => leave()} />
+        {rows.length > 0 && (
+          <Button variant="text" isCompact label={t('result.openLog')} onPress={() => leave('/adjustments')} />
+        )}
+      </Column>
+    </Sheet>
+  );
+}
