@@ -137,14 +137,14 @@ export function allocateSets(
     pullBalance: 0,
   };
   const maxBaseSets = (maxWeeklySets * 100) / PHASE_VOLUME_PERCENT.build;
-  const isWithinLimits = (slot: Slot): boolean =>
+  const isWithinLimits = (slot: Slot, maxSets: number): boolean =>
     (getPullBalance(slot.exercise) >= 0 || week.pullBalance >= getNextChange(slot)) &&
-    slot.credits.every(({ muscle, credit }) => week.muscleSets[muscle] + credit * getNextChange(slot) <= maxBaseSets);
+    slot.credits.every(({ muscle, credit }) => week.muscleSets[muscle] + credit * getNextChange(slot) <= maxSets);
   const isNeeded = (slot: Slot): boolean =>
     slot.setCount < MAX_NEEDED_SET_COUNT &&
     slot.credits.some(({ muscle, credit }) => credit === 1 && week.muscleSets[muscle] < minWeeklySets);
-  const grow = (canGrow: (slot: Slot) => boolean): void =>
-    growSlots(week, sessionMinutes, (slot) => canGrow(slot) && isWithinLimits(slot));
+  const grow = (canGrow: (slot: Slot) => boolean, maxSets = maxBaseSets): void =>
+    growSlots(week, sessionMinutes, (slot) => canGrow(slot) && isWithinLimits(slot, maxSets));
 
   growSlots(week, sessionMinutes, (slot) => slot.role === 'main' && slot.setCount === 0);
   grow((slot) => slot.role === 'compound' && slot.setCount === 0);
@@ -160,6 +160,7 @@ export function allocateSets(
       getPullBalance(slot.exercise) > 0 &&
       slot.setCount < MAX_NEEDED_SET_COUNT &&
       hasPushSurplus(week, PHASE_VOLUME_PERCENT.build),
+    maxWeeklySets,
   );
   removePushSurplus(week);
   const isBelowMinimum = Object.values(week.muscleSets).some((setCount) => setCount < minWeeklySets);

@@ -1,3 +1,66 @@
 import type { goal as english } from '../en/goal';
 
-export const goal: typeof english = {};
+export const goal: typeof english = {
+  edit: {
+    title: 'Editar objetivo',
+    type: 'Objetivo',
+    date: 'Fecha del objetivo',
+    hasErrors: 'Revisa algunas respuestas de arriba.',
+    confirmTitle: '¿Actualizar tu plan?',
+    confirmMessage: 'Las sesiones desde hoy se planifican de nuevo. Tu historial y tus cargas se mantienen.',
+    confirm: 'Actualizar plan',
+    saved: 'Plan actualizado',
+    sessionsLeft: 'Sesiones restantes',
+    days: 'Días',
+    length: 'Duración de la sesión',
+    nextSession: 'Próxima sesión',
+    startOver: 'Empezar un objetivo nuevo',
+  },
+  event: {
+    pacing: 'Ritmo',
+    attempts: 'Intentos',
+    advice: 'Ese día',
+    predictedTime: 'Tiempo previsto',
+    averagePace: 'Ritmo medio',
+    predictionNote: 'Es una estimación a partir de tu marca reciente. El calor, las cuestas y el viento la empeoran.',
+    opening: { title: 'Primer cuarto', message: 'Más despacio de lo que te pide el cuerpo. Deja que te adelanten.' },
+    middle: { title: 'Mitad central', message: 'Mantén el ritmo que has practicado.' },
+    finish: { title: 'Último cuarto', message: 'Aguanta y acelera si te quedan fuerzas.' },
+    shortRaceAdvice:
+      'Desayuna lo de siempre dos o tres horas antes y trota diez minutos para calentar. No pruebes nada nuevo hoy.',
+    longRaceAdvice:
+      'Desayuna lo de siempre unas tres horas antes. Bebe según tu sed y toma solo lo que hayas probado en las tiradas largas. Puedes caminar a ratos.',
+    testAdvice:
+      'Calienta con varias series ligeras y descansa de 4 a 5 minutos entre intentos. Sube solo si el anterior salió bien, y usa topes o pide que te asistan.',
+    attemptsNote: 'Se basan en tus últimas cargas, así que cambian mientras entrenas.',
+    maxReps: 'Una serie con todas las repeticiones limpias que puedas',
+  },
+  result: {
+    title: 'Tu resultado',
+    question: '¿Cómo te fue?',
+    subtitle: 'Rellena lo que tengas. Puedes dejar cualquier campo vacío.',
+    earlyTitle: 'Todavía no',
+    earlyMessage: 'Podrás anotar tu resultado a partir del {{date}}.',
+    finishTime: 'Tiempo final',
+    load: 'Mejor carga',
+    reps: 'Repeticiones',
+    bodyWeight: 'Peso de hoy',
+    note: 'Nota para tu yo del futuro',
+    save: 'Guardar resultado',
+    edit: 'Editar resultado',
+  },
+  summary: {
+    title: 'Tu resumen',
+    headline: 'Has llegado a la cumbre',
+    sessions: 'Sesiones',
+    sets: 'Series',
+    hours: 'Horas corriendo',
+    weeks: 'Semanas',
+    comparison: 'Antes y después',
+    noComparison: 'No hay suficientes registros en este plan para comparar.',
+    bodyWeight: 'Peso corporal',
+    longestRun: 'Tirada más larga',
+    predictedTime: 'Tiempo previsto y real',
+    change: '{{label}}: de {{before}} a {{after}}',
+  },
+};
