@@ -6,7 +6,7 @@ import { sortBy } from '../collections';
 import { createNaturalId } from '../recordId';
 import { isReversal, type Entry } from './activeEntries';
 import { isSessionChange } from './AdjustedPlan';
-import { createSource, type RuleInput, type RuleResult, type RuleScope } from './rule';
+import { citeContext, createSource, type RuleInput, type RuleResult, type RuleScope } from './rule';
 import { RULESET_VERSION } from './thresholds';
 import type { TrainingHistory } from './TrainingHistory';
 import { findWeek } from './weeks';
@@ -110,7 +110,11 @@ export function reconcileEntry(rule: AdjustmentRule, scope: RuleScope, input: Ru
     ...(previous?.planChanges ?? []).filter((change) => isForStartedSession(change, history)),
     ...result.planChanges.filter((change) => !isForStartedSession(change, history)),
   ];
-  const context = [...(scope.listContext?.() ?? []), ...citeAgain(previous, history)];
+  const context = [
+    ...citeContext('planBaseline', [plan.baseline]),
+    ...(scope.listContext?.() ?? []),
+    ...citeAgain(previous, history),
+  ];
   const fields = toStoredForm({
     goalId: plan.baseline.goalId,
     week: findWeek(plan.baseline.weeks, scope.scopeDate).week,
