@@ -1,3 +1,162 @@
 import type { adjustments as english } from '../en/adjustments';
 
-export const adjustments: typeof english = {};
+export const adjustments: typeof english = {
+  reps_one: '{{count}} rep.',
+  reps_other: '{{count}} reps.',
+  omitted: 'Se omite',
+  insteadOf: '{{after}} en vez de {{before}}',
+  created: {
+    title: 'Plan creado',
+    summary: '{{goal}} · {{weekCount}} semanas',
+    explanation:
+      'Tu plan se construyó hacia atrás desde el {{date}}: {{sessionCount}} sesiones en {{weekCount}} semanas y cuatro fases.',
+  },
+  edited: {
+    title: 'Plan rehecho',
+    summary: 'Cambiaste {{fields}}.',
+    genericSummary: 'Editaste tu objetivo.',
+    effect:
+      'Desde el {{effectiveDate}}, las sesiones siguen un plan de {{weekCount}} semanas que termina el {{targetDate}}. Conservas tu historial y tus cargas.',
+    field: {
+      type: 'el objetivo',
+      targetDate: 'la fecha del objetivo',
+      weekdays: 'los días de entrenamiento',
+      sessionMinutes: 'la duración de las sesiones',
+      race: 'los datos de la carrera',
+      equipment: 'el material',
+      experience: 'tu experiencia',
+    },
+  },
+  session_moved: {
+    title: 'Sesión movida',
+    explanation: 'Moviste la sesión del {{fromDate}} al {{toDate}}.',
+  },
+  session_started_early: {
+    title: 'Sesión hecha otro día',
+    explanation: 'Empezaste la sesión del {{fromDate}} el {{toDate}}.',
+  },
+  skipped: {
+    title: 'Sesión omitida',
+    explanation: 'Omitiste la sesión del {{date}}. No hay que recuperarla: el plan sigue adelante.',
+  },
+  paused: {
+    title: { illness: 'Pausa por enfermedad', travel: 'Pausa por viaje', other: 'Plan en pausa' },
+    cause: 'Pausaste el plan del {{startDate}} al {{endDate}}.',
+    oneDay: 'Pausaste el plan el {{startDate}}.',
+    effect_one: '{{count}} sesión pasa a ser descanso y conservas tu racha.',
+    effect_other: '{{count}} sesiones pasan a ser descanso y conservas tu racha.',
+    noEffect: 'Ninguna sesión cae en esos días.',
+  },
+  swap: {
+    title: 'Ejercicio cambiado',
+    session: 'Elegiste {{after}} en vez de {{before}} para una sesión.',
+    from_now_on: 'Elegiste {{after}} en vez de {{before}} para el resto del plan.',
+  },
+  pain: {
+    title: '{{areas}} en reposo {{dayCount}} días',
+    cause: 'Indicaste un dolor de {{areas}} de {{pain}} sobre 10.',
+    effect_one: 'Los ejercicios que cargan esa zona se sustituyen hasta el {{date}}.',
+    effect_other: 'Los ejercicios que cargan esas zonas se sustituyen hasta el {{date}}.',
+    noEffect_one: 'Ningún ejercicio previsto hasta el {{date}} carga esa zona.',
+    noEffect_other: 'Ningún ejercicio previsto hasta el {{date}} carga esas zonas.',
+  },
+  load: {
+    title_one: 'Nueva carga en {{count}} ejercicio',
+    title_other: 'Nuevas cargas en {{count}} ejercicios',
+    heldTitle: 'Las cargas se mantienen',
+    heldSummary: 'La próxima vez, repite las cargas que usaste.',
+    raised_one: 'Completaste todas las series de {{count}} ejercicio, así que sube.',
+    raised_other: 'Completaste todas las series de {{count}} ejercicios, así que suben.',
+    dropped_one: 'En {{count}} ejercicio ninguna serie llegó al objetivo, así que baja.',
+    dropped_other: 'En {{count}} ejercicios ninguna serie llegó al objetivo, así que bajan.',
+    held_one: 'Otro se mantiene.',
+    held_other: 'Otros {{count}} se mantienen.',
+  },
+  progress: {
+    madeTitle: '{{week}}: progreso logrado',
+    withheldTitle: '{{week}}: sin subida semanal',
+    cause_one: 'Hiciste la sesión de la semana con un esfuerzo de {{meanEffort}} y sin dolor importante.',
+    cause_other: 'Hiciste las {{count}} sesiones con un esfuerzo medio de {{meanEffort}} y sin dolor importante.',
+    rises_one: '{{count}} ejercicio sube la semana siguiente.',
+    rises_other: '{{count}} ejercicios suben la semana siguiente.',
+    onTrack: 'El plan sigue avanzando.',
+    runningCap: 'Esa semana correrás como máximo {{duration}}, para crecer poco a poco.',
+    withheldEffect: 'Por eso la semana siguiente no tiene subida extra. Lo que ganaste serie a serie se mantiene.',
+    condition: {
+      no_sessions: 'la semana no tenía sesiones',
+      sessions_not_done: 'hiciste {{doneCount}} de {{sessionCount}} sesiones',
+      sessions_not_rated: 'falta un check-in',
+      effort_high: 'tu esfuerzo medio de {{meanEffort}} superó el {{maxMeanEffort}}',
+      pain: 'el dolor llegó a {{highestPain}}',
+    },
+  },
+  detraining: {
+    title: 'Una vuelta más suave',
+    summary: 'El {{volumePercent}}\u00a0% del volumen tras {{dayCount}} días sin entrenar',
+    effect:
+      'Tras {{dayCount}} días sin entrenar, la semana del {{date}} conserva el {{volumePercent}}\u00a0% de su volumen.',
+    loads: 'Las cargas bajan un {{loadDropPercent}}\u00a0%.',
+    laterDate: 'Después de un parón tan largo, quizá te convenga retrasar la fecha del objetivo.',
+  },
+  volumeDown: {
+    title: 'La semana {{week}} es un {{cutPercent}}\u00a0% más ligera',
+    unchangedTitle: 'Dos esfuerzos máximos seguidos',
+    summary: '{{reduction}}, tras esfuerzos seguidos de {{firstEffort}} y {{secondEffort}}.',
+    repeatSummary: 'Ya estaba reducida: {{reduction}}. No se recorta dos veces.',
+    cause: 'Valoraste dos sesiones seguidas con un esfuerzo de {{firstEffort}} y {{secondEffort}}.',
+    effect: 'Para que te recuperes, la semana {{week}} tiene {{reduction}}.',
+    repeatEffect: 'La semana {{week}} ya estaba reducida, así que se queda en {{reduction}}.',
+    outlook: 'Las cargas y los ritmos no cambian, y la semana siguiente vuelve al plan.',
+    pauseSuggestion: 'Es la segunda semana ligera seguida: plantéate una pausa o retrasar el objetivo.',
+    atMinimum: 'La semana {{week}} ya es todo lo ligera que puede ser.',
+    volume_down_no_session_left: 'A la semana {{week}} no le quedan sesiones que aligerar.',
+    volume_down_no_week_left: 'Es la última semana, así que no queda ninguna que aligerar.',
+    volume_down_covered_by_detraining: 'La semana {{week}} ya es más ligera por tu vuelta tras el parón.',
+  },
+  readiness_reduced: {
+    title: 'Sesión un {{cutPercent}}\u00a0% más ligera',
+    summary: 'Tu preparación era de {{score}} sobre 100.',
+    explanation:
+      'El {{date}} tu preparación era de {{score}}. Entre {{low}} y {{reduced}}, la sesión de ese día se recorta un {{cutPercent}}\u00a0%.',
+    effect: 'Tiene {{reduction}}.',
+  },
+  readiness_emergency: {
+    title: 'Una rutina corta en su lugar',
+    summary: 'Tu preparación era de {{score}} sobre 100.',
+    explanation:
+      'El {{date}} tu preparación era de {{score}}. Por debajo de {{low}}, la rutina de emergencia sustituye a la sesión de ese día.',
+  },
+  readiness_overridden: {
+    title: 'Mantuviste la sesión prevista',
+    summary: 'Tu preparación era de {{score}} sobre 100.',
+    explanation: 'El {{date}} tu preparación era de {{score}} y aun así elegiste hacer la sesión completa.',
+  },
+  emergency: {
+    replacedSummary: 'En lugar de la sesión prevista',
+    addedSummary: 'Añadida al día',
+    replaced: 'El {{date}} elegiste la rutina de emergencia en lugar de la sesión prevista. Conservas tu racha.',
+    added: 'El {{date}} añadiste la rutina de emergencia. Tus sesiones previstas no cambian.',
+  },
+  reversed: {
+    title: {
+      plan_created: 'Plan retirado',
+      goal_edit: 'Cambio de objetivo deshecho',
+      reschedule: 'Cambio de calendario deshecho',
+      manual_swap: 'Cambio de ejercicio deshecho',
+      pain_swap: 'Restricción por dolor retirada',
+      load_change: 'Cambio de cargas deshecho',
+      progress: 'Resultado semanal retirado',
+      detraining: 'Vuelta suave deshecha',
+      volume_down: 'Recorte de volumen deshecho',
+      readiness: 'Ajuste por preparación deshecho',
+      emergency_routine: 'Rutina de emergencia retirada',
+    },
+    cause: {
+      record_edited: 'Los datos que lo causaron han cambiado.',
+      record_deleted: 'Los datos que lo causaron se han eliminado.',
+      plan_changed: 'Ya no se aplica por datos más recientes o un cambio en el plan.',
+    },
+    effect: 'Tus próximas sesiones vuelven a estar como antes.',
+    startedSessions: 'Las sesiones que ya habías empezado conservan el cambio.',
+  },
+};
