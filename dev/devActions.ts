@@ -35,6 +35,12 @@ export class DevActions {
     return useSessionStore.getState().account;
   }
 
+  async countStoredRows(userId: string): Promise<number> {
+    const database = await openAccountDatabase(this.services, userId);
+    const rowsByEntityType = await database.runSyncTransaction((transaction) => transaction.listAllRecords());
+    return Object.values(rowsByEntityType).flat().length;
+  }
+
   async signIn(email: string): Promise<void> {
     beginSession(await this.authenticate(email));
   }

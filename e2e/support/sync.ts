@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { API_URL } from './environment';
 import { expect } from './fixtures';
 import type { Phone } from './Phone';
@@ -28,4 +29,15 @@ export async function signOut(phone: Phone): Promise<void> {
   await phone.tap(phone.t('account:signOut.action'));
   await phone.page.getByRole('dialog').getByRole('button').first().click();
   await expect(phone.page).toHaveURL(/sign-in/);
+}
+
+export function getUnitsOption(phone: Phone, units: 'metric' | 'imperial'): Locator {
+  return phone.page.getByRole('radio', { name: phone.t(`settings:units.${units}`) });
+}
+
+/** Makes one synced change. */
+export async function changeUnits(phone: Phone, units: 'metric' | 'imperial'): Promise<void> {
+  await phone.navigate('/settings');
+  await getUnitsOption(phone, units).click();
+  await expect(getUnitsOption(phone, units)).toBeChecked();
 }

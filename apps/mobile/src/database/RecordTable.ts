@@ -43,9 +43,9 @@ export class RecordTable {
       const values = batch.map((row) => ({
         entityType,
         id: row.id,
-        goalId: row.goalId ?? null,
-        sessionId: row.sessionId ?? null,
-        date: row.date ?? null,
+        goalId: toIndexValue(row.goalId),
+        sessionId: toIndexValue(row.sessionId),
+        date: toIndexValue(row.date),
         isDeleted: row.deletedAt !== null,
         body: JSON.stringify(row),
       }));
@@ -90,6 +90,11 @@ export class RecordTable {
       .where(and(eq(records.entityType, entityType), ...conditions));
     return JSON.parse(`[${result?.bodies ?? ''}]`) as StoredRecord[];
   }
+}
+
+/** In an entity type that only a newer app knows, an indexed field can hold a value that SQLite would refuse. */
+function toIndexValue(value: unknown): string | null {
+  return typeof value === 'string' ? value : null;
 }
 
 function matchesFilter(row: StoredRecord, { sessionId, fromDate, toDate, includeDeleted }: RecordFilter): boolean {
