@@ -52,8 +52,9 @@ async function startNextSession(context: TestContext): Promise<void> {
 }
 
 async function performNextSession(context: TestContext, outcome?: unknown): Promise<void> {
-  const { nextSession } = await requirePlan(context);
-  if (nextSession) await performSession(context, nextSession, outcome as SessionOutcome | undefined);
+  const plan = await requirePlan(context);
+  const session = plan.inProgressSession ?? plan.nextSession;
+  if (session) await performSession(context, session, outcome as SessionOutcome | undefined);
 }
 
 export const PROGRESS_SCENARIOS: readonly DevScenario[] = [

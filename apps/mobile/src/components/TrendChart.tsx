@@ -45,6 +45,9 @@ export function TrendChart({ kind, label, points, tone, band }: TrendChartProps)
     formatYLabel: (value: number) => format.number(value, 1),
   } as const;
   const values = [...points.flatMap(({ value }) => value ?? []), ...(band ? [band.minimum, band.maximum] : [])];
+  const [minimum, maximum] = [Math.min(...values), Math.max(...values)];
+  // The margin keeps a band distinct from the plot area, and small changes from filling it.
+  const margin = Math.max((maximum - minimum) / 4, maximum / 100);
 
   return (
     <View style={{ height: HEIGHT }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
@@ -63,7 +66,7 @@ export function TrendChart({ kind, label, points, tone, band }: TrendChartProps)
           // Date objects select a time scale, which spaces irregular entries correctly.
           data={points.map(({ date, value }) => ({ date: toLocalInstant(date), value }))}
           formatXLabel={(instant) => format.date(toCalendarDate(new Date(instant)), 'short')}
-          yDomain={{ min: Math.min(...values), max: Math.max(...values), nice: true }}
+          yDomain={{ min: Math.max(0, minimum - margin), max: maximum + margin, nice: true }}
           referenceBands={band && [{ y1: band.minimum, y2: band.maximum, color: tones.nutrition.solid, opacity: 0.14 }]}
           curve="monotone"
           area={!band}

@@ -21,12 +21,15 @@ interface TrendBarsProps {
   isDetailed?: boolean;
 }
 
-/** One bar per day from zero, with today's in color. A day without data is a dot, never a bar. */
+/** One bar per day, with today's in color. A day without data is a dot, never a bar. */
 function TrendBars({ trend, color, isDetailed }: TrendBarsProps): ReactElement {
   const { colors } = useTheme();
   const format = useFormat();
   const height = isDetailed ? 48 : 26;
-  const maximum = Math.max(...trend.map(({ value }) => value ?? 0));
+  const values = trend.flatMap(({ value }) => value ?? []);
+  // Bars from zero would all look alike for a metric such as the pulse.
+  const origin = Math.min(...values) * 0.75;
+  const span = Math.max(...values) - origin;
   return (
     <Row gap="xs" align="flex-end" aria-hidden>
       {trend.map(({ date, value }, index) => (
@@ -39,7 +42,7 @@ function TrendBars({ trend, color, isDetailed }: TrendBarsProps): ReactElement {
                 style={[
                   styles.bar,
                   {
-                    height: (height * value) / maximum,
+                    height: (height * (value - origin)) / span,
                     backgroundColor: index === trend.length - 1 ? color : colors.fill,
                   },
                 ]}

@@ -31,6 +31,9 @@ export function TargetRangeCard({
 }): ReactElement {
   const { t } = useTranslation('health');
   const formatMetric = useMetricFormat();
+  // A range names its unit once, except in hours and minutes.
+  const formatMinimum = (value: number): string =>
+    metric === 'sleep_min' ? formatMetric(metric, value) : formatMetric(metric, value).replace(/\s\D+$/, '');
   return (
     <Card testID="target-range">
       <Text role="heading" variant="bodyStrong">
@@ -47,7 +50,7 @@ export function TargetRangeCard({
             </Text>
             <Text variant={index === 0 ? 'heading' : 'bodyStrong'}>
               {t('range', {
-                minimum: formatMetric(metric, range.minimum),
+                minimum: formatMinimum(range.minimum),
                 maximum: formatMetric(metric, range.maximum),
               })}
             </Text>

@@ -4,6 +4,7 @@ import type { HealthAccess } from '@/services/health/healthSource';
 import { useServices } from '@/services/services';
 import { useForegroundListener } from '@/services/useForegroundListener';
 import { useToday } from '@/services/useNow';
+import { useIsPullSettled } from '@/sync/syncStore';
 import { importHealthSamples } from './commands';
 
 const QUERY_NAME = 'healthImport';
@@ -19,6 +20,8 @@ export function useHealthImport(): UseQueryResult<HealthAccess> {
       if (access === 'granted') await importHealthSamples(context, healthSource);
       return access;
     },
+    // An import runs the rules, which would find days missed that another phone has logged.
+    enabled: useIsPullSettled(),
   });
 }
 

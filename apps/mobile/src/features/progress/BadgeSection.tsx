@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Column, Pill, ProgressBar, Row, SectionHeader, Sheet, Text, Touchable } from '@/components';
@@ -6,8 +6,10 @@ import { toCalendarDate } from '@/domain/calendar';
 import type { BadgeMeasure } from '@/domain/progress/badges';
 import type { Formatter } from '@/i18n/formatter';
 import { useFormat } from '@/i18n/useFormat';
+import { useCommandContext } from '@/providers/DatabaseProvider';
+import { useServices } from '@/services/services';
 import { chartColors, spacing } from '@/theme';
-import type { BadgeProgress } from './achievements';
+import { awardDueBadges, isDue, type BadgeProgress } from './achievements';
 import { BadgeArtwork } from './BadgeArtwork';
 
 const COLLAPSED_BADGE_COUNT = 6;
@@ -80,10 +82,21 @@ function BadgeSheet({ badge, onClose }: { badge: BadgeProgress; onClose: () => v
   );
 }
 
+/** Covers a threshold that no local save crossed, as when the records of two phones add up to it. */
+function useDueBadgeAward(badges: BadgeProgress[]): void {
+  const context = useCommandContext();
+  const { crashReporter } = useServices();
+  const hasDueBadge = badges.some(isDue);
+  useEffect(() => {
+    if (hasDueBadge) awardDueBadges(context).catch(crashReporter.reportError);
+  }, [context, crashReporter, hasDueBadge]);
+}
+
 export function BadgeSection({ badges }: { badges: BadgeProgress[] }): ReactElement {
   const { t } = useTranslation('progress');
   const [isExpanded, setIsExpanded] = useState(false);
   const [openBadge, setOpenBadge] = useState<BadgeProgress | null>(null);
+  useDueBadgeAward(badges);
   const earnedCount = badges.filter(({ earnedAt }) => earnedAt).length;
   return (
     <>
@@ -92,7 +105,7 @@ export function BadgeSection({ badges }: { badges: BadgeProgress[] }): ReactElem
         accessory={<Pill tone="recovery" label={t('badges.count', { earned: earnedCount, total: badges.length })} />}
       />
       <Card testID="badges">
-        <Row gap="none" align="flex-start" isWrapping style={styles.grid}>
+        <Row gap="none" align="flex-start" isWrapping>
           {sortBadges(badges)
             .slice(0, isExpanded ? undefined : COLLAPSED_BADGE_COUNT)
             .map((badge) => (
@@ -112,7 +125,6 @@ export function BadgeSection({ badges }: { badges: BadgeProgress[] }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.lg },
-  tile: { width: '33.3%', alignItems: 'center', gap: spacing.xs },
+  tile: { width: '33.3%', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
   tileProgress: { width: 48 },
 });

@@ -12,7 +12,6 @@ import { BadgeArtwork } from './BadgeArtwork';
 import { LEVEL_GRADIENT } from './LevelCard';
 
 const ARTWORK_SIZE = 64;
-const MAX_NAMED_BADGE_COUNT = 3;
 const CONFETTI_COLORS = Object.values(chartColors);
 
 /** Pieces that fly out from the center of the parent once, and fade. */
@@ -53,9 +52,7 @@ export function CelebrationCard(): ReactElement | null {
   const { level, badgeCodes } = celebration;
   const [latestCode] = badgeCodes;
   const badgesTitle = t('celebration.badges', { count: badgeCodes.length });
-  const badgeNames = format.list(
-    badgeCodes.slice(0, MAX_NAMED_BADGE_COUNT).map((code) => t(`badges.items.${code}.name`)),
-  );
+  const badgeNames = format.list(badgeCodes.map((code) => t(`badges.items.${code}.name`)));
   const levelMessage = latestCode ? `${badgesTitle}: ${badgeNames}` : t('celebration.levelMessage');
   return (
     <Card testID="celebration">
@@ -76,7 +73,7 @@ export function CelebrationCard(): ReactElement | null {
         </View>
         <Column gap="none" isFlexible>
           <Text variant="bodyStrong">{level === null ? badgesTitle : t('celebration.level', { level })}</Text>
-          <Text variant="caption" color="secondary">
+          <Text variant="caption" color="secondary" numberOfLines={3}>
             {level === null ? badgeNames : levelMessage}
           </Text>
         </Column>

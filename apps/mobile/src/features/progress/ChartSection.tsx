@@ -1,9 +1,7 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getExercise } from '@/catalog/exercises';
 import {
-  Button,
   Card,
   Column,
   DividedList,
@@ -21,6 +19,7 @@ import { TrendChart } from '@/components/TrendChart';
 import type { DatedValue, OneRepMaxSeries } from '@/domain/progress/trainingStatistics';
 import { convertWeight, getMetersPerDistanceUnit } from '@/domain/units';
 import { MetricValue } from '@/features/health/MetricValue';
+import { BodyWeightSheet } from '@/features/nutrition/targets/BodyWeightSheet';
 import type { Formatter } from '@/i18n/formatter';
 import { useFormat } from '@/i18n/useFormat';
 import type { Tone } from '@/theme';
@@ -99,15 +98,8 @@ function OneRepMaxCard({ seriesList }: { seriesList: OneRepMaxSeries[] }): React
       kind="line"
       points={convertKilogramPoints(format, series.points)}
       unit={format.weightUnit}
+      action={<LinkButton label={getName(series.exerciseId)} icon="chevron-down" onPress={() => setIsChoosing(true)} />}
     >
-      <Button
-        label={getName(series.exerciseId)}
-        icon="swap-vertical"
-        variant="secondary"
-        isCompact
-        accessibilityHint={t('charts.changeExercise')}
-        onPress={() => setIsChoosing(true)}
-      />
       {isChoosing && (
         <Sheet title={t('charts.changeExercise')} onClose={() => setIsChoosing(false)}>
           <DividedList>
@@ -158,6 +150,7 @@ export function ChartSection({ charts }: { charts: ProgressCharts }): ReactEleme
   const { t } = useTranslation('progress');
   const format = useFormat();
   const { oneRepMaxSeries, weeklySetCounts, weeklyRunMeters, bodyWeights } = charts;
+  const [isLoggingWeight, setIsLoggingWeight] = useState(false);
   const hasTraining = oneRepMaxSeries.length > 0 || hasAnyValue([...weeklySetCounts, ...weeklyRunMeters]);
   return (
     <>
@@ -190,8 +183,11 @@ export function ChartSection({ charts }: { charts: ProgressCharts }): ReactEleme
           value: convertWeight(weight, format.weightUnit).value,
         }))}
         unit={format.weightUnit}
-        action={<LinkButton label={t('charts.logWeight')} icon="add" onPress={() => router.push('/targets')} />}
+        action={<LinkButton label={t('charts.logWeight')} icon="add" onPress={() => setIsLoggingWeight(true)} />}
       />
+      {isLoggingWeight && (
+        <BodyWeightSheet latestWeight={bodyWeights.at(-1)?.weight} onClose={() => setIsLoggingWeight(false)} />
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import {
   type DatabaseChange,
   type EntityType,
   type QueryContext,
+  type Transaction,
 } from '@/database';
 import { BADGES, type BadgeCode, type BadgeDefinition, type BadgeMeasure } from '@/domain/progress/badges';
 import { countPersonalRecords, sumLiftedKilograms, sumRunMeters } from '@/domain/progress/trainingStatistics';
@@ -96,6 +97,10 @@ export async function loadBadges(
   });
 }
 
+export function isDue({ definition, earnedAt, value }: BadgeProgress): boolean {
+  return !earnedAt && value >= definition.threshold;
+}
+
 export function loadCelebration({ reader }: QueryContext): Promise<Celebration | null> {
   return reader.getLocalValue<Celebration>(CELEBRATION_KEY);
 }
@@ -104,13 +109,26 @@ export function dismissCelebration({ database }: CommandContext): Promise<void> 
   return database.runTransaction((transaction) => transaction.setLocalValue(CELEBRATION_KEY, null));
 }
 
-async function findNewBadgeCodes(context: QueryContext, { entityTypes }: AchievementChange): Promise<BadgeCode[]> {
-  const affectedBadges = BADGES.filter(({ measure }) =>
-    MEASURE_SOURCES[measure].triggers.some((type) => entityTypes.has(type)),
-  );
-  return (await loadBadges(context, affectedBadges))
-    .filter(({ definition, earnedAt, value }) => !earnedAt && value >= definition.threshold)
-    .map(({ definition }) => definition.code);
+function isTriggeredBy(measure: BadgeMeasure, { entityTypes }: AchievementChange): boolean {
+  return MEASURE_SOURCES[measure].triggers.some((entityType) => entityTypes.has(entityType));
+}
+
+async function findNewBadgeCodes(context: QueryContext, change: AchievementChange): Promise<BadgeCode[]> {
+  const affectedBadges = BADGES.filter(({ measure }) => isTriggeredBy(measure, change));
+  return (await loadBadges(context, affectedBadges)).filter(isDue).map(({ definition }) => definition.code);
+}
+
+/** The first level that a phone sees is not new, whatever it is: the account can have years of history. */
+async function updateKnownLevel(
+  transaction: Transaction,
+  context: QueryContext,
+  change: AchievementChange,
+): Promise<{ level: number; isNewLevel: boolean }> {
+  const knownLevel = await transaction.getLocalValue<number>(KNOWN_LEVEL_KEY);
+  const isUnchanged = knownLevel !== null && !isTriggeredBy('level', change);
+  const level = isUnchanged ? knownLevel : (await loadLevel(context)).level;
+  if (level !== knownLevel) await transaction.setLocalValue(KNOWN_LEVEL_KEY, level);
+  return { level, isNewLevel: level > (knownLevel ?? level) };
 }
 
 /**
@@ -120,14 +138,11 @@ async function findNewBadgeCodes(context: QueryContext, { entityTypes }: Achieve
 export function recordAchievements(context: CommandContext, change: AchievementChange): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     const queryContext = toQueryContext(context, transaction);
-    const knownLevel = (await transaction.getLocalValue<number>(KNOWN_LEVEL_KEY)) ?? 1;
-    const affectsLevel = MEASURE_SOURCES.level.triggers.some((type) => change.entityTypes.has(type));
-    const level = affectsLevel ? (await loadLevel(queryContext)).level : knownLevel;
-    if (level !== knownLevel) await transaction.setLocalValue(KNOWN_LEVEL_KEY, level);
+    const { level, isNewLevel } = await updateKnownLevel(transaction, queryContext, change);
     if (change.origin === 'remote') return;
 
     const badgeCodes = await findNewBadgeCodes(queryContext, change);
-    if (badgeCodes.length === 0 && level <= knownLevel) return;
+    if (badgeCodes.length === 0 && !isNewLevel) return;
     const earnedAt = context.clock.getNow().toISOString();
     await transaction.saveRecords(
       'badge',
@@ -135,9 +150,13 @@ export function recordAchievements(context: CommandContext, change: AchievementC
     );
     const pending = await loadCelebration(queryContext);
     const celebration: Celebration = {
-      level: level > knownLevel ? level : (pending?.level ?? null),
+      level: isNewLevel ? level : (pending?.level ?? null),
       badgeCodes: [...badgeCodes, ...(pending?.badgeCodes ?? [])],
     };
     await transaction.setLocalValue(CELEBRATION_KEY, celebration);
   });
+}
+
+export function awardDueBadges(context: CommandContext): Promise<void> {
+  return recordAchievements(context, { entityTypes: new Set(ACHIEVEMENT_ENTITY_TYPES), origin: 'local' });
 }

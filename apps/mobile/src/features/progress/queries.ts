@@ -57,7 +57,7 @@ export async function loadProgressCharts({ reader, today }: QueryContext): Promi
     weeklySetCounts: calculateWeeklyTotals(sets, weeks, countStrengthSets),
     weeklyLiftedKilograms: calculateWeeklyTotals(sets, weeks, sumLiftedKilograms),
     weeklyRunMeters: calculateWeeklyTotals(sets, weeks, sumRunMeters),
-    bodyWeights: (await loadBodyWeights(reader)).filter(({ date }) => date >= fromDate),
+    bodyWeights: await loadBodyWeights(reader),
   };
 }
 

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import { buffer, concatMap, debounceTime, filter, share } from 'rxjs';
+import { buffer, concatMap, debounceTime, filter, share, startWith } from 'rxjs';
+import type { DatabaseChange } from '@/database';
 import { useCommandContext } from '@/providers/DatabaseProvider';
 import { useServices } from '@/services/services';
 import { ACHIEVEMENT_ENTITY_TYPES, recordAchievements } from './achievements';
@@ -19,6 +20,8 @@ export function useAchievementTask(): void {
     const subscription = changes$
       .pipe(
         buffer(changes$.pipe(debounceTime(DEBOUNCE_MILLISECONDS))),
+        // An empty first batch records this phone's starting level.
+        startWith<DatabaseChange[]>([]),
         concatMap((changes) =>
           recordAchievements(context, {
             entityTypes: new Set(changes.flatMap(({ entityTypes }) => [...entityTypes])),

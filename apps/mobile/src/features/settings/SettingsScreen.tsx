@@ -13,6 +13,7 @@ import {
   Text,
   type IconName,
 } from '@/components';
+import { SyncSettingsRow } from '@/features/account/SyncSettingsRow';
 import { useServices } from '@/services/services';
 import { useSessionStore } from '@/store/sessionStore';
 import { spacing, type Tone } from '@/theme';
@@ -61,6 +62,7 @@ export function SettingsScreen(): ReactElement {
       <PreferencesCard />
       <SectionHeader title={t('sections.data')} />
       <ListCard>
+        <SyncSettingsRow />
         <PageRow page="account" icon="key" tone="training" />
         <PageRow page="privacy" icon="lock-closed" tone="recovery" />
       </ListCard>

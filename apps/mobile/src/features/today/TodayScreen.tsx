@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, LargeHeader, QueryView, Screen, SectionHeader } from '@/components';
+import { SyncIndicator } from '@/features/account/SyncIndicator';
 import { HabitChecklist } from '@/features/habits/HabitChecklist';
 import { HealthAccessCard } from '@/features/health/HealthAccessCard';
 import { MetricCards } from '@/features/health/MetricCards';
 import { ReadinessCard } from '@/features/health/ReadinessCard';
+import { TodayMealsCard } from '@/features/nutrition/TodayMealsCard';
 import { CelebrationCard } from '@/features/progress/CelebrationCard';
 import { StreakPill } from '@/features/progress/StreakPill';
 import { useFormat } from '@/i18n/useFormat';
@@ -43,10 +45,12 @@ export function TodayScreen(): ReactElement {
             {metrics.some(({ latestSample }) => latestSample) && <MetricCards summaries={metrics} />}
             <SectionHeader title={t('habits:title')} accessory={<StreakPill />} />
             <HabitChecklist />
+            <TodayMealsCard />
             <ShortcutList
               isTraining={plan?.goal.status === 'active' && plan.nextSession !== null}
               isPaused={Boolean(plan?.currentPause)}
             />
+            <SyncIndicator />
           </>
         )}
       </QueryView>

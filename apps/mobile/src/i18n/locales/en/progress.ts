@@ -27,7 +27,7 @@ export const progress = {
   },
   charts: {
     title: 'Trends',
-    oneRepMax: 'Estimated one-rep max',
+    oneRepMax: 'Estimated 1-rep max',
     changeExercise: 'Change exercise',
     volume: 'Weekly volume',
     sets: 'Sets',
@@ -47,10 +47,6 @@ export const progress = {
   },
   history: {
     title: 'Session history',
-    subtitle: 'Open a session to edit its sets or check-in',
-    count_one: '{{count}} session',
-    count_other: '{{count}} sessions',
-    lifted: '{{weight}} lifted',
     effort: 'Effort {{effort}}',
     unrated: 'No check-in',
     empty: {

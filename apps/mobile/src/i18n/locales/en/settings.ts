@@ -1,7 +1,6 @@
 export const settings = {
   title: 'Settings',
   sections: {
-    you: 'You',
     preferences: 'Preferences',
     data: 'Your data',
     about: 'About Cumbre',
@@ -109,7 +108,7 @@ export const settings = {
   },
   credits: {
     title: 'Data credits',
-    subtitle: 'Where the figures and pictures come from',
+    subtitle: 'Sources of figures and pictures',
     items: {
       ingredients: {
         title: 'Ingredients',

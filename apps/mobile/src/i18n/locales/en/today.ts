@@ -23,11 +23,11 @@ export const today = {
     keep: 'Keep the planned session',
   },
   finished: {
-    message: 'Good work. Eat well and let the training sink in.',
+    message: 'Good work. Now eat well and rest.',
   },
   rest: {
     title: 'Rest day',
-    scheduled: 'Recovery is when you get stronger. Your streak is safe.',
+    scheduled: 'You get stronger as you recover. Rest days keep your streak.',
     skipped: 'You skipped today’s session. A short routine would keep your streak.',
     restriction: 'Today’s session would stress a sore area, so you rest instead.',
     beforeFirstSession: 'Your plan is ready. Wait for your first session, or start it now.',

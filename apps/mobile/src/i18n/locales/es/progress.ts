@@ -30,7 +30,7 @@ export const progress: typeof english = {
   },
   charts: {
     title: 'Tendencias',
-    oneRepMax: 'Repetición máxima estimada',
+    oneRepMax: '1RM estimada',
     changeExercise: 'Cambiar de ejercicio',
     volume: 'Volumen semanal',
     sets: 'Series',
@@ -50,10 +50,6 @@ export const progress: typeof english = {
   },
   history: {
     title: 'Historial de sesiones',
-    subtitle: 'Abre una sesión para editar sus series o su valoración',
-    count_one: '{{count}} sesión',
-    count_other: '{{count}} sesiones',
-    lifted: '{{weight}} levantados',
     effort: 'Esfuerzo {{effort}}',
     unrated: 'Sin valorar',
     empty: {

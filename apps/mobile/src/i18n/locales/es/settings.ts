@@ -3,7 +3,6 @@ import type { settings as english } from '../en/settings';
 export const settings: typeof english = {
   title: 'Ajustes',
   sections: {
-    you: 'Tú',
     preferences: 'Preferencias',
     data: 'Tus datos',
     about: 'Acerca de Cumbre',
@@ -111,7 +110,7 @@ export const settings: typeof english = {
   },
   credits: {
     title: 'Créditos de datos',
-    subtitle: 'De dónde salen las cifras y las imágenes',
+    subtitle: 'Fuentes de cifras e imágenes',
     items: {
       ingredients: {
         title: 'Ingredientes',

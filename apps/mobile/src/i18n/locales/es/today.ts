@@ -25,11 +25,11 @@ export const today: typeof english = {
     keep: 'Mantener la sesión prevista',
   },
   finished: {
-    message: 'Buen trabajo. Come bien y deja que el entrenamiento haga efecto.',
+    message: 'Buen trabajo. Ahora, come bien y descansa.',
   },
   rest: {
     title: 'Día de descanso',
-    scheduled: 'Mejoras mientras descansas. Tu racha sigue a salvo.',
+    scheduled: 'Mejoras mientras te recuperas. Descansar no rompe tu racha.',
     skipped: 'Has omitido la sesión de hoy. Una rutina corta mantendría tu racha.',
     restriction: 'La sesión de hoy cargaría una zona con dolor, así que toca descansar.',
     beforeFirstSession: 'Tu plan está listo. Espera a tu primera sesión o empiézala ya.',

@@ -1,0 +1,97 @@
+import { toQueryContext } from '@/database';
+import { createTestContext } from '@/testing/createTestContext';
+import { createTestPlan, performSession } from '@/testing/trainingDriver';
+import {
+  ACHIEVEMENT_ENTITY_TYPES,
+  dismissCelebration,
+  loadBadges,
+  loadCelebration,
+  recordAchievements,
+} from './achievements';
+import { loadStreakLength } from './streakQueries';
+
+const entityTypes = new Set(ACHIEVEMENT_ENTITY_TYPES);
+let context;
+let sessions;
+
+async function performSessions(startIndex, endIndex) {
+  for (const session of sessions.slice(startIndex, endIndex)) await performSession(context, session);
+}
+
+const recordChange = (origin = 'local') => recordAchievements(context, { entityTypes, origin });
+
+beforeEach(async () => {
+  context = await createTestContext();
+  ({ sessions } = await createTestPlan(context));
+});
+
+describe('recordAchievements', () => {
+  it('celebrates the first session', async () => {
+    await performSessions(0, 1);
+
+    await recordChange();
+
+    expect(await loadCelebration(toQueryContext(context))).toEqual({ level: null, badgeCodes: ['first_session'] });
+  });
+
+  it('does not celebrate a badge again', async () => {
+    await performSessions(0, 1);
+    await recordChange();
+    await dismissCelebration(context);
+
+    await recordChange();
+
+    expect(await loadCelebration(toQueryContext(context))).toBeNull();
+  });
+
+  it('celebrates level 2 after the ninth rated session', async () => {
+    await recordChange();
+    await performSessions(0, 9);
+
+    await recordChange();
+
+    expect(await loadCelebration(toQueryContext(context))).toMatchObject({ level: 2 });
+  });
+
+  it('does not celebrate the level of a restored account', async () => {
+    await performSessions(0, 9);
+
+    await recordChange();
+
+    expect(await loadCelebration(toQueryContext(context))).toMatchObject({ level: null });
+  });
+
+  it('does not celebrate a level that arrived from another phone', async () => {
+    await recordChange();
+    await performSessions(0, 9);
+    await recordChange('remote');
+
+    await recordChange();
+
+    expect(await loadCelebration(toQueryContext(context))).toMatchObject({ level: null });
+  });
+});
+
+describe('loadBadges', () => {
+  it('reports progress toward a locked badge', async () => {
+    await performSessions(0, 2);
+
+    const actual = (await loadBadges(toQueryContext(context))).find(
+      ({ definition }) => definition.code === 'sessions_10',
+    );
+
+    expect(actual).toMatchObject({ earnedAt: null, value: 2 });
+  });
+});
+
+describe('loadStreakLength', () => {
+  it("continues into a new goal, without counting the old goal's remaining sessions as missed", async () => {
+    await performSessions(0, 2);
+    context.clock.setDate('2027-01-06');
+    ({ sessions } = await createTestPlan(context, { weekdays: [3, 5] }));
+
+    await performSessions(0, 2);
+
+    expect(await loadStreakLength(toQueryContext(context))).toBe(4);
+  });
+});

@@ -1,0 +1,66 @@
+import { toQueryContext } from '@/database';
+import { saveMorningCheck } from '@/features/health/commands';
+import { pausePlan, recordGoalResult, skipSession, startSession } from '@/features/training/commands';
+import { createTestContext } from '@/testing/createTestContext';
+import { createTestPlan, performSession, requirePlan } from '@/testing/trainingDriver';
+import { loadToday } from './queries';
+import { findUnratedSession, getTodayState } from './todayState';
+
+let context;
+let firstSession;
+
+beforeEach(async () => {
+  context = await createTestContext({ date: '2027-01-04' });
+  [firstSession] = (await createTestPlan(context, { targetDate: '2027-02-07' })).sessions;
+});
+
+describe('getTodayState', () => {
+  it('asks for a goal without a plan', () => {
+    expect(getTodayState(null, '2027-01-04')).toEqual({ kind: 'no_goal' });
+  });
+
+  it.each([
+    ['a training day', () => undefined, { kind: 'planned' }],
+    ['ratings of 2', () => saveMorningCheck(context, { energy: 2, sleep: 2 }), { kind: 'low_readiness' }],
+    ['a started session', () => startSession(context, firstSession.id), { kind: 'in_progress' }],
+    ['a finished session', () => performSession(context, firstSession), { kind: 'finished' }],
+    ['a skipped session', () => skipSession(context, firstSession.id), { kind: 'rest', reason: 'skipped' }],
+    ['a day without a session', () => context.clock.setDate('2027-01-06'), { kind: 'rest', reason: 'scheduled' }],
+    [
+      'a pause',
+      () => pausePlan(context, { startDate: '2027-01-04', endDate: '2027-01-08', reason: 'travel' }),
+      { kind: 'paused' },
+    ],
+    ['the target date', () => context.clock.setDate('2027-02-07'), { kind: 'goal_day' }],
+    ['a later date', () => context.clock.setDate('2027-02-08'), { kind: 'goal_passed' }],
+  ])('selects the state for %s', async (_, arrange, expected) => {
+    await arrange();
+
+    expect((await loadToday(toQueryContext(context))).state).toMatchObject(expected);
+  });
+
+  it('keeps a session in progress after midnight', async () => {
+    await startSession(context, firstSession.id);
+    context.clock.setDate('2027-01-05', 0, 10);
+
+    expect((await loadToday(toQueryContext(context))).state).toMatchObject({ session: { id: firstSession.id } });
+  });
+
+  it('offers the next goal once the result is recorded', async () => {
+    context.clock.setDate('2027-02-07');
+    await recordGoalResult(context, {});
+
+    expect((await loadToday(toQueryContext(context))).state.kind).toBe('goal_finished');
+  });
+});
+
+describe('findUnratedSession', () => {
+  it.each([
+    ['2027-01-07', true],
+    ['2027-01-08', false],
+  ])('on %s, asking for the check-in of 4 January is %p', async (today, expected) => {
+    await performSession(context, firstSession, { effort: null });
+
+    expect(findUnratedSession(await requirePlan(context), today) !== null).toBe(expected);
+  });
+});

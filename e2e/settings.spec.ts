@@ -1,0 +1,51 @@
+import { expect, test } from './support/fixtures';
+import type { Phone } from './support/Phone';
+
+function listReminders(phone: Phone) {
+  return phone.page.evaluate(() => window.cumbreDev.listScheduledNotifications());
+}
+
+async function enableReminder(phone: Phone, name: string) {
+  await phone.navigate('/settings/reminders');
+  await phone.page.getByRole('switch', { name }).click();
+  await expect.poll(() => listReminders(phone)).not.toEqual([]);
+}
+
+test('a reminder of a missing check-in opens that check-in', async ({ phone }) => {
+  await phone.loadScenario('freshStrength');
+  await phone.loadScenario('nextSessionPerformed', { effort: null });
+  await enableReminder(phone, 'Missing check-in');
+  await phone.expectAccessible();
+
+  const [reminder] = await listReminders(phone);
+  await phone.page.evaluate((id) => window.cumbreDev.tapNotification(id), reminder!.id);
+
+  await expect(phone.page.getByRole('slider', { name: 'Effort' })).toBeVisible();
+});
+
+test('session reminders keep their local time in a new time zone', async ({ phone }) => {
+  await phone.loadScenario('freshStrength');
+  await enableReminder(phone, 'Training days');
+
+  const browserSession = await phone.page.context().newCDPSession(phone.page);
+  await browserSession.send('Emulation.setTimezoneOverride', { timezoneId: 'America/Bogota' });
+  await phone.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+  await expect
+    .poll(async () => (await listReminders(phone)).find(({ id }) => id.endsWith('2027-01-06'))?.fireAt)
+    .toEqual(new Date('2027-01-06T08:00-05:00'));
+});
+
+test('a screen that crashes offers a way back and loses no logged set', async ({ phone }) => {
+  await phone.loadScenario('freshStrength');
+  await phone.loadScenario('nextSessionPerformed');
+  await phone.loadScenario('unrenderableHabit');
+  await phone.navigate('/habits');
+  await expect(phone.getText('Something went wrong')).toBeVisible();
+
+  await phone.tap('Go to Today');
+  await expect(phone.page).toHaveURL(/\/today/);
+
+  await phone.navigate('/history');
+  await expect(phone.getText(/16 sets/)).toBeVisible();
+});
