@@ -525,6 +525,10 @@ components:
         updatedAt:
           type: string
           format: date-time
+        deviceId:
+          type: string
+          format: uuid
+          description: Orders two versions with the same updatedAt.
         isDeleted:
           type: boolean
         values:

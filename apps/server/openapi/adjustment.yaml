@@ -352,6 +352,7 @@ components:
         entityType: { type: string, maxLength: 64 }
         id: { type: string, format: uuid }
         updatedAt: { type: string, format: date-time }
+        deviceId: { type: string, format: uuid, description: Orders two versions with the same updatedAt. }
         isDeleted: { type: boolean }
         values: { $ref: '#/components/schemas/TriggerValues' }
     TriggerData:

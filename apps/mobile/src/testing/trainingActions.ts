@@ -37,14 +37,14 @@ const parametersArbitrary = fc.record({
 type ActionParameters = typeof parametersArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 type Step = ActionParameters & { context: TestContext; plan: PlanView; today: string };
 
-/** Calls `use` with the item of `items` that `index` selects, if there is one. */
+/** Calls `consume` with the item of `items` that `index` selects, if there is one. */
 async function withItem<Item>(
   items: readonly Item[],
   index: number,
-  use: (item: Item) => Promise<unknown>,
+  consume: (item: Item) => Promise<unknown>,
 ): Promise<void> {
   const item = items[index % items.length];
-  if (item !== undefined) await use(item);
+  if (item !== undefined) await consume(item);
 }
 
 function listUpcoming({ sessions }: PlanView): PlanSession[] {

@@ -56,12 +56,18 @@ function matchesEntry(result: RuleResult | null, entry: Entry | undefined, histo
   );
 }
 
+/** Returns a key that orders the versions of a row as sync does. */
+function getVersionKey({ updatedAt, deviceId = '' }: Pick<TriggerSource, 'updatedAt' | 'deviceId'>): string {
+  return updatedAt + deviceId;
+}
+
 /** Whether this phone knows everything that the writer of `entry` knew. Otherwise two phones would alternate. */
 function canRevise({ rulesetVersion, triggerData }: Entry, { history, today }: RuleInput): boolean {
   if (rulesetVersion > RULESET_VERSION || (triggerData.causeDate ?? today) > today) return false;
-  return triggerData.sources.every(
-    ({ entityType, id, updatedAt }) => (history.findVersion(entityType, id)?.updatedAt ?? '') >= updatedAt,
-  );
+  return triggerData.sources.every((source) => {
+    const record = history.findVersion(source.entityType, source.id);
+    return record !== undefined && getVersionKey(record) >= getVersionKey(source);
+  });
 }
 
 /** Cites the sources of `entry` again as context, at this phone's versions, tombstones included. */

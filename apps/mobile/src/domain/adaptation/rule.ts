@@ -58,7 +58,8 @@ export function createSource(
   record: RecordFields,
   values: TriggerSource['values'] = {},
 ): TriggerSource {
-  return { role, entityType, id: record.id, updatedAt: record.updatedAt, isDeleted: record.deletedAt !== null, values };
+  const { id, updatedAt, deviceId, deletedAt } = record;
+  return { role, entityType, id, updatedAt, deviceId, isDeleted: deletedAt !== null, values };
 }
 
 /** Cites `record` as a cause, with the values of `fields`. */
