@@ -2,8 +2,9 @@ import { router, type Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Adjustment } from '@/api/schema.gen';
-import { Button, Column, DividedList, ListRow, navigateBack, Notice, Pill, Sheet } from '@/components';
+import { Button, Column, DividedList, navigateBack, Notice, Pill, Sheet } from '@/components';
 import { MAX_EFFORT_THRESHOLD, VOLUME_CUT_PERCENT } from '@/domain/adaptation/thresholds';
+import { AdjustmentRow } from '@/features/adjustments/AdjustmentRow';
 
 const LEADING_RULES: readonly Adjustment['rule'][] = ['pain_swap', 'volume_down'];
 
@@ -46,9 +47,9 @@ export function PlanChangesSheet({
       {rows.length > 0 && (
         <DividedList>
           {rows.map((adjustment) => (
-            <ListRow
+            <AdjustmentRow
               key={adjustment.id}
-              title={t('result.openLog')}
+              adjustment={adjustment}
               onPress={() =>
                 leave({ pathname: '/adjustments/[adjustmentId]', params: { adjustmentId: adjustment.id } })
               }

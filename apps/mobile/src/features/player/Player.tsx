@@ -118,7 +118,7 @@ export function Player({ log, detail, state }: PlayerProps): ReactElement {
           />
         )}
       </StepCard>
-      {isStepOpen && continueButton}
+      {isStepOpen && (step.kind === 'exercise' || nextStep) && continueButton}
       {openSheet === 'overview' && (
         <OverviewSheet
           steps={steps}

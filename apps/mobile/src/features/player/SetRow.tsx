@@ -43,6 +43,7 @@ export function SetTableHeader({ measure, hasLoad }: { measure: Measure; hasLoad
           {label}
         </Text>
       ))}
+      <View style={styles.buttonColumn} />
     </View>
   );
 }
@@ -147,7 +148,7 @@ export function SetRow(props: SetRowProps): ReactElement {
         </Touchable>
       </View>
       <View style={styles.error}>
-        <FieldError message={error?.message} />
+        <FieldError message={logged?.isSkipped ? undefined : error?.message} />
       </View>
     </View>
   );
@@ -181,17 +182,16 @@ function PreviousCell({ text, name, onPress }: PreviousCellProps): ReactElement 
   );
 }
 
-const COLUMN_GAP = 6;
-
 const useStyles = createStyles(({ colors, tones }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: COLUMN_GAP,
+    gap: 6,
     padding: spacing.xs,
     borderRadius: radius.control,
   },
-  header: { paddingVertical: 0, paddingRight: MIN_TOUCH_SIZE + COLUMN_GAP + spacing.xs },
+  header: { paddingVertical: 0 },
+  buttonColumn: { width: MIN_TOUCH_SIZE },
   doneRow: { backgroundColor: tones.nutrition.tint },
   nameColumn: { width: 34, alignItems: 'center' },
   previousColumn: { flex: 1 },

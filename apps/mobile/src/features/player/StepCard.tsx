@@ -15,7 +15,7 @@ import { describeLoad } from './describeLoad';
 import { SwapSheet } from './SwapSheet';
 
 /** The height that the header, three sets and the rest timer need. The clip takes what remains. */
-const RESERVED_HEIGHT = 620;
+const RESERVED_HEIGHT = 640;
 
 interface StepCardProps {
   log: SessionLog;
@@ -36,7 +36,7 @@ export function StepCard({ log, step, children }: StepCardProps): ReactElement {
 
   return (
     <Card>
-      <View style={{ margin: -spacing.sm }}>
+      <View style={{ margin: -spacing.sm, marginBottom: 0 }}>
         <ExerciseClip exercise={exercise} height={step.kind === 'exercise' ? clipHeight : 132} />
       </View>
       <Column gap="xs">

@@ -29,7 +29,7 @@ export const player = {
   },
   plates: {
     exact: 'Plates per side: {{plates}}',
-    nearest: 'Nearest with plates: {{total}}, with {{plates}} per side',
+    nearest: 'Nearest plates: {{plates}} per side ({{total}})',
     emptyBar: 'The empty bar, {{total}}',
   },
   load: {
@@ -78,7 +78,7 @@ export const player = {
   },
   swap: {
     action: 'Swap',
-    title: 'Swap {{name}}',
+    title: 'Instead of {{name}}',
     subtitle: 'These work the same muscle with your equipment.',
     scopeLabel: 'How long the swap lasts',
     scope: { session: 'This session', from_now_on: 'From now on' },

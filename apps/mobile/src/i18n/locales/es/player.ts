@@ -31,7 +31,7 @@ export const player: typeof english = {
   },
   plates: {
     exact: 'Discos por lado: {{plates}}',
-    nearest: 'Lo más cercano con discos: {{total}}, con {{plates}} por lado',
+    nearest: 'Discos más cercanos: {{plates}} por lado ({{total}})',
     emptyBar: 'La barra sola, {{total}}',
   },
   load: {
@@ -85,7 +85,7 @@ export const player: typeof english = {
   },
   swap: {
     action: 'Cambiar',
-    title: 'Cambiar {{name}}',
+    title: 'En lugar de {{name}}',
     subtitle: 'Trabajan el mismo músculo con tu material.',
     scopeLabel: 'Duración del cambio',
     scope: { session: 'Esta sesión', from_now_on: 'Desde ahora' },
