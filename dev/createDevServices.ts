@@ -4,6 +4,7 @@ import { useDevStore } from './devStore';
 import { browserFileSharing } from './fakes/browserFileSharing';
 import { browserTokenStorage } from './fakes/browserTokenStorage';
 import { devClock } from './fakes/devClock';
+import { fakeCamera } from './fakes/fakeCamera';
 import { fakeHealthSource } from './fakes/fakeHealthSource';
 import { fakeNotifications } from './fakes/fakeNotifications';
 
@@ -17,6 +18,7 @@ export function createDevServices(): Services {
         return () => clearTimeout(timeout);
       },
     },
+    camera: fakeCamera,
     clock: devClock,
     connectivity: {
       isOnline: () => useDevStore.getState().isOnline,

@@ -7,6 +7,7 @@ import type { Services } from '@/services/services';
 import { beginSession, endSession, useSessionStore, type Account } from '@/store/sessionStore';
 import { useDevStore } from './devStore';
 import { devClock } from './fakes/devClock';
+import { setCameraPermission, showBarcode } from './fakes/fakeCamera';
 import { listScheduledNotifications, tapNotification } from './fakes/fakeNotifications';
 import type { HealthState } from './fakes/healthPresets';
 import { SCENARIOS } from './scenarios';
@@ -18,6 +19,8 @@ export class DevActions {
   readonly setState = useDevStore.setState;
   readonly listScheduledNotifications = listScheduledNotifications;
   readonly tapNotification = tapNotification;
+  readonly setCameraPermission = setCameraPermission;
+  readonly showBarcode = showBarcode;
 
   constructor(private readonly services: Services) {}
 

@@ -51,6 +51,14 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     'expo-sqlite',
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Cumbre uses the camera to read barcodes and to photograph dishes.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
     'react-native-health-connect',
     [
       '@kingstinct/react-native-healthkit',

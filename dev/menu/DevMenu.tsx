@@ -5,6 +5,7 @@ import type { DevActions } from '../devActions';
 import { useDevStore } from '../devStore';
 import { devClock } from '../fakes/devClock';
 import { SCENARIOS } from '../scenarios';
+import { CameraSection } from './CameraSection';
 import { MenuButton, MenuSection } from './controls';
 import { HealthSection } from './HealthSection';
 
@@ -67,6 +68,7 @@ export function DevMenu({ actions }: { actions: DevActions }): ReactElement | nu
         ))}
       </MenuSection>
       <HealthSection actions={actions} />
+      <CameraSection />
       <MenuSection title={`Scenarios ${scenarioStatus}`}>
         {SCENARIOS.filter(({ label }) => label !== undefined).map(({ id, label = id }) => (
           <MenuButton key={id} label={label} onPress={() => void loadScenario(id)} />

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import { parseApiUrl } from './apiUrl';
 import { systemClock } from './clock';
 import { createCrashlyticsReporter } from './crashReporter/crashlyticsReporter';
+import { expoCamera } from './expoCamera';
 import { expoDatabaseFiles } from './expoDatabaseFiles';
 import { expoFileSharing } from './fileSharing/expoFileSharing';
 import { healthConnectSource } from './health/healthConnectSource';
@@ -17,6 +18,7 @@ export function createNativeServices(): Services {
   return {
     apiUrl: parseApiUrl(process.env.EXPO_PUBLIC_API_URL),
     backgroundTimer: nativeBackgroundTimer,
+    camera: expoCamera,
     clock: systemClock,
     connectivity: createNetInfoConnectivity(),
     crashReporter: createCrashlyticsReporter(),

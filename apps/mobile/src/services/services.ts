@@ -1,5 +1,6 @@
 import { createContext, use } from 'react';
 import type { BackgroundTimer } from './backgroundTimer';
+import type { Camera } from './camera';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { CrashReporter } from './crashReporter/crashReporter';
@@ -14,6 +15,7 @@ import type { TokenStorage } from './tokenStorage';
 export interface Services {
   apiUrl: string;
   backgroundTimer: BackgroundTimer;
+  camera: Camera;
   clock: Clock;
   connectivity: Connectivity;
   crashReporter: CrashReporter;

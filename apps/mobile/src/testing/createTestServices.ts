@@ -15,6 +15,12 @@ export function createTestServices(clock: Clock): Services {
   return {
     apiUrl: 'https://api.invalid',
     backgroundTimer: { schedule: subscribeToNothing },
+    camera: {
+      getPermission: async () => 'granted',
+      requestPermission: async () => 'granted',
+      openSystemSettings: doNothing,
+      Preview: () => null,
+    },
     clock,
     connectivity: { isOnline: () => false, subscribe: subscribeToNothing },
     crashReporter: { setUserId: doNothing, reportError: doNothing },

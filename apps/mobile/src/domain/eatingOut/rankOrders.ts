@@ -1,6 +1,6 @@
 import type { Macros } from '@/api/schema.gen';
 import { sumBy } from '../collections';
-import { KCAL_PER_GRAM, scaleMacros } from '../nutrition/macros';
+import { KCAL_PER_GRAM, scaleMacros, sumMacros, ZERO_MACROS } from '../nutrition/macros';
 import { assessDish, type Assessment, type VerdictCriteria } from '../scanner/verdict';
 import type { RestaurantOrder } from './restaurantOrder';
 
@@ -18,14 +18,16 @@ const PENALTY_WEIGHTS: Record<keyof Macros, { over: number; under: number }> = {
 };
 const KCAL_PER_UNIT: Record<keyof Macros, number> = { kcal: 1, ...KCAL_PER_GRAM };
 
-export interface DayBudget {
+interface DayBudget {
   target: Macros;
   /** Values can be negative. */
   remaining: Macros;
+  /** Already logged from this list. It is part of the same meal, so logging an order does not reorder the list. */
+  loggedHere?: Macros;
 }
 
 /** Why an order has its rank. `amount` is grams for `fat_over_day`, a percentage for `high_protein`, and else kcal. */
-export interface OrderFit {
+interface OrderFit {
   code: 'kcal_over_day' | 'fat_over_day' | 'high_protein' | 'light' | 'kcal_left';
   amount: number;
 }
@@ -36,9 +38,10 @@ export interface RankedOrder {
   fit: OrderFit;
 }
 
-function calculateMealBudget({ target, remaining }: DayBudget): Macros {
+function calculateMealBudget({ target, remaining, loggedHere = ZERO_MACROS }: DayBudget): Macros {
+  const available = sumMacros([remaining, loggedHere]);
   const maxKcal = target.kcal * MAX_MEAL_ENERGY_SHARE;
-  return remaining.kcal > maxKcal ? scaleMacros(remaining, maxKcal / remaining.kcal) : remaining;
+  return available.kcal > maxKcal ? scaleMacros(available, maxKcal / available.kcal) : available;
 }
 
 function calculatePenalty(macros: Macros, budget: Macros): number {

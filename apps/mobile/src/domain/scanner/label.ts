@@ -1,5 +1,7 @@
 import type { Macros, Product, ProductLabel } from '@/api/schema.gen';
+import { KCAL_PER_GRAM } from '../nutrition/macros';
 
+const ROUNDING_ALLOWANCE_KCAL = 5;
 const KILOJOULES_PER_KCAL = 4.184;
 export const MAX_KCAL_PER_100 = 900;
 export const MAX_MACRO_GRAMS_PER_100 = 100;
@@ -33,6 +35,14 @@ export function findImplausibleValue({ kcal, proteinG, carbsG, fatG }: Macros): 
   // Labels round each value, so the sum for a real food can pass 100 g by a fraction of a gram.
   const macroGrams = Math.max(Math.round(proteinG + carbsG + fatG), proteinG, carbsG, fatG);
   return macroGrams > MAX_MACRO_GRAMS_PER_100 ? 'macros' : null;
+}
+
+/**
+ * Detects "1,570" or "1.570" typed as printed, which reads as 1.57. Carbohydrate is left out,
+ * because the sweeteners that labels count in it can have no energy.
+ */
+export function hasTooLittleEnergy({ kcal, proteinG, fatG }: Macros): boolean {
+  return kcal < (proteinG * KCAL_PER_GRAM.proteinG + fatG * KCAL_PER_GRAM.fatG) / 2 - ROUNDING_ALLOWANCE_KCAL;
 }
 
 function uniteLists<Item>(first: readonly Item[] = [], second: readonly Item[] = []): Item[] {

@@ -4,6 +4,7 @@ import { useHealthImportTask } from '@/features/health/useHealthImport';
 import { useMealPlanUpdates } from '@/features/nutrition/useMealPlanUpdates';
 import { useAchievementTask } from '@/features/progress/useAchievementTask';
 import { useReminderTask } from '@/features/reminders/useReminderTask';
+import { useScannerQueues } from '@/features/scanner/useScannerQueues';
 import { useServices } from '@/services/services';
 
 function useNotificationTaps(): void {
@@ -18,5 +19,6 @@ export function BackgroundTasks(): null {
   useMealPlanUpdates();
   useAchievementTask();
   useReminderTask();
+  useScannerQueues();
   return null;
 }

@@ -1,0 +1,1 @@
+export { EatingOutScreen as default } from '@/features/eatingOut/EatingOutScreen';

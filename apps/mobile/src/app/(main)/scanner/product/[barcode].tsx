@@ -1,0 +1,1 @@
+export { ProductLookupScreen as default } from '@/features/scanner/ProductLookupScreen';
