@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { createApiClient } from '@/api/client';
+import type { EntityRecord, EntityType } from '@/database';
 import { requestCode, verifyCode } from '@/features/auth/signIn';
 import { openAccountDatabase } from '@/features/shell/accountDatabase';
 import { createRandomId } from '@/domain/recordId';
@@ -42,6 +43,11 @@ export class DevActions {
     const database = await openAccountDatabase(this.services, userId);
     const rowsByEntityType = await database.runSyncTransaction((transaction) => transaction.listAllRecords());
     return Object.values(rowsByEntityType).flat().length;
+  }
+
+  async listRecords<Type extends EntityType>(entityType: Type): Promise<EntityRecord<Type>[]> {
+    const account = this.getAccount();
+    return account ? (await openAccountDatabase(this.services, account.userId)).listRecords(entityType) : [];
   }
 
   async signIn(email: string): Promise<void> {
