@@ -13,6 +13,7 @@ export const goal = {
     length: 'Session length',
     nextSession: 'Next session',
     startOver: 'Start a new goal instead',
+    schedule: 'Your week',
   },
   event: {
     pacing: 'Pacing',
@@ -59,6 +60,5 @@ export const goal = {
     bodyWeight: 'Body weight',
     longestRun: 'Longest run',
     predictedTime: 'Predicted and actual time',
-    change: '{{label}}: from {{before}} to {{after}}',
   },
 };

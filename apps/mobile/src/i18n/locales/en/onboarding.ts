@@ -37,7 +37,6 @@ export const onboarding = {
   },
   date: {
     weekCount: '{{count}} weeks',
-    shortcuts: 'Plan length in weeks',
     weeksFromNow: 'Weeks from now',
     error: 'Choose a date from {{minimum}} to {{maximum}}.',
   },

@@ -36,7 +36,6 @@ export const plan = {
   phases: {
     title: 'Phases',
     hint: 'Tap a week to see what changed in it, and why.',
-    oneWeek: 'Week {{week}}',
     weeks: 'Weeks {{startWeek}}–{{endWeek}}',
     openLog: 'Adjustment log: {{week}}',
     base: 'Learn the work and build the habit.',
@@ -98,7 +97,7 @@ export const plan = {
     confirmTitle: 'Pause {{dates}}?',
     confirmMessage: 'Your goal date stays the same. You can come back early at any time.',
     returnWeek:
-      'After {{dayCount}} days or more without training, your first week back has {{volumePercent}}% of its volume, and loads drop {{loadDropPercent}}%.',
+      'After {{minDayCount}} days or more without training, your first week back has {{volumePercent}}% of its volume, and loads drop {{loadDropPercent}}%.',
     saved: 'Plan paused',
     activeTitle: 'Paused until {{date}}',
     upcomingTitle: 'Pause planned: {{dates}}',
@@ -117,6 +116,7 @@ export const plan = {
     more_one: 'and {{count}} more session',
     more_other: 'and {{count}} more sessions',
     refused: 'That doesn’t fit your plan as it is now. Go back and choose other dates.',
+    change: '{{label}}: from {{before}} to {{after}}',
   },
   session: {
     notFoundTitle: 'This session isn’t in your plan',
@@ -141,7 +141,6 @@ export const plan = {
     restore: 'Put it back in the plan',
     keepPlanned: 'Keep the planned session',
     movedFrom: 'Moved from {{date}}',
-    exercises: 'Exercises',
     afterRun: 'After the run',
     rest: '{{duration}} rest',
     estimate: 'Loads marked ≈ are cautious first estimates. Change them as you lift, and the plan follows.',
@@ -173,6 +172,7 @@ export const plan = {
     closesSession: 'Starting it ends the session that you have in progress.',
     spares: 'It leaves out anything that loads these areas: {{areas}}.',
     start: 'Start routine',
+    review: 'See today’s routine',
   },
   inactive: {
     title: 'This plan has ended',

@@ -15,6 +15,7 @@ export const goal: typeof english = {
     length: 'Duración de la sesión',
     nextSession: 'Próxima sesión',
     startOver: 'Empezar un objetivo nuevo',
+    schedule: 'Tu semana',
   },
   event: {
     pacing: 'Ritmo',
@@ -61,6 +62,5 @@ export const goal: typeof english = {
     bodyWeight: 'Peso corporal',
     longestRun: 'Tirada más larga',
     predictedTime: 'Tiempo previsto y real',
-    change: '{{label}}: de {{before}} a {{after}}',
   },
 };

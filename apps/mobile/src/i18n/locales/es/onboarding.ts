@@ -42,7 +42,6 @@ export const onboarding: typeof english = {
   },
   date: {
     weekCount: '{{count}} semanas',
-    shortcuts: 'Duración del plan en semanas',
     weeksFromNow: 'Semanas desde hoy',
     error: 'Elige una fecha entre el {{minimum}} y el {{maximum}}.',
   },

@@ -38,7 +38,6 @@ export const plan: typeof english = {
   phases: {
     title: 'Fases',
     hint: 'Toca una semana para ver qué cambió y por qué.',
-    oneWeek: 'Semana {{week}}',
     weeks: 'Semanas {{startWeek}}–{{endWeek}}',
     openLog: 'Cambios: {{week}}',
     base: 'Aprende el trabajo y crea el hábito.',
@@ -103,7 +102,7 @@ export const plan: typeof english = {
     confirmTitle: '¿Pausar {{dates}}?',
     confirmMessage: 'La fecha de tu objetivo no cambia. Puedes volver antes cuando quieras.',
     returnWeek:
-      'Tras {{dayCount}} días o más sin entrenar, la primera semana tiene el {{volumePercent}} % del volumen y las cargas bajan un {{loadDropPercent}} %.',
+      'Tras {{minDayCount}} días o más sin entrenar, la primera semana tiene el {{volumePercent}} % del volumen y las cargas bajan un {{loadDropPercent}} %.',
     saved: 'Plan en pausa',
     activeTitle: 'En pausa hasta el {{date}}',
     upcomingTitle: 'Pausa prevista: {{dates}}',
@@ -122,6 +121,7 @@ export const plan: typeof english = {
     more_one: 'y {{count}} sesión más',
     more_other: 'y {{count}} sesiones más',
     refused: 'Eso no encaja con tu plan tal como está. Vuelve y elige otras fechas.',
+    change: '{{label}}: de {{before}} a {{after}}',
   },
   session: {
     notFoundTitle: 'Esta sesión no está en tu plan',
@@ -146,7 +146,6 @@ export const plan: typeof english = {
     restore: 'Devolverla al plan',
     keepPlanned: 'Mantener la sesión prevista',
     movedFrom: 'Movida desde el {{date}}',
-    exercises: 'Ejercicios',
     afterRun: 'Después de correr',
     rest: '{{duration}} de descanso',
     estimate: 'Las cargas con ≈ son primeras estimaciones prudentes. Cámbialas al entrenar y el plan te sigue.',
@@ -178,6 +177,7 @@ export const plan: typeof english = {
     closesSession: 'Al empezarla se cierra la sesión que tienes en curso.',
     spares: 'Evita todo lo que cargue estas zonas: {{areas}}.',
     start: 'Empezar rutina',
+    review: 'Ver la rutina de hoy',
   },
   inactive: {
     title: 'Este plan ha terminado',

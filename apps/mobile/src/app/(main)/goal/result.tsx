@@ -1,0 +1,1 @@
+export { GoalResultScreen as default } from '@/features/goal/GoalResultScreen';
