@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import type { Adjustment } from '@/api/schema.gen';
 import { Card, Column, Divider, IconButton, ListCard, Notice, Row, SectionHeader, Text } from '@/components';
 import type { PlanWeek } from '@/domain/adaptation/planView';
+import { openAdjustment } from '@/features/adjustments/AdjustmentRow';
+import { describeAdjustment } from '@/features/adjustments/describeAdjustment';
 import { useTrainingText } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
 import { useLocalQuery } from '@/providers/useLocalQuery';
 
-import { openAdjustment, openWeekLog } from './navigation';
+import { openWeekLog } from './navigation';
 import { loadPerformedSets } from './queries';
 import { SessionRow } from './SessionRow';
 import { type Statistic, StatisticRow } from './StatisticRow';
@@ -89,13 +91,13 @@ export function WeekSection({ week, onPrevious, onNext }: WeekSectionProps): Rea
 
 function ReductionNotice({ adjustment }: { adjustment: Adjustment }): ReactElement {
   const { t } = useTranslation('plan');
-  const isReturn = adjustment.rule === 'detraining';
+  const { title, summary } = describeAdjustment(adjustment, useFormat());
   return (
     <Notice
       icon="trending-down"
       tone="effort"
-      title={t(isReturn ? 'week.returnTitle' : 'week.cutTitle')}
-      message={t(isReturn ? 'week.returnMessage' : 'week.cutMessage')}
+      title={title}
+      message={summary}
       action={{ label: t('week.seeWhy'), onPress: () => openAdjustment(adjustment.id) }}
     />
   );

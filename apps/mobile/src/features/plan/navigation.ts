@@ -4,10 +4,6 @@ export function openWeekLog(week: number): void {
   router.push({ pathname: '/adjustments', params: { week } });
 }
 
-export function openAdjustment(adjustmentId: string): void {
-  router.push({ pathname: '/adjustments/[adjustmentId]', params: { adjustmentId } });
-}
-
 export function openPlayer(sessionId: string): void {
   router.push({ pathname: '/player/[sessionId]', params: { sessionId } });
 }

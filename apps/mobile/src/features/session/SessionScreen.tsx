@@ -7,7 +7,6 @@ import {
   Column,
   EmptyState,
   ListCard,
-  ListRow,
   NavigationHeader,
   PageTitle,
   Pill,
@@ -17,8 +16,9 @@ import {
   SectionHeader,
 } from '@/components';
 import type { PlanView } from '@/domain/adaptation/planView';
+import { AdjustmentRow } from '@/features/adjustments/AdjustmentRow';
 import { EventGuidance } from '@/features/goal/EventGuidance';
-import { openAdjustment, openPlayer } from '@/features/plan/navigation';
+import { openPlayer } from '@/features/plan/navigation';
 import { SessionStatusPill } from '@/features/plan/SessionStatusPill';
 import { usePlan, useSession } from '@/features/training/hooks';
 import type { SessionDetail } from '@/features/training/queries';
@@ -109,8 +109,8 @@ function SessionOverview({ detail, plan }: { detail: SessionDetail; plan: PlanVi
         <>
           <SectionHeader title={t('session.changes')} />
           <ListCard>
-            {session.adjustments.map(({ id, rule }) => (
-              <ListRow key={id} title={rule} onPress={() => openAdjustment(id)} />
+            {session.adjustments.map((adjustment) => (
+              <AdjustmentRow key={adjustment.id} adjustment={adjustment} />
             ))}
           </ListCard>
         </>
