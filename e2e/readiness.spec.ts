@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { grantHealthData, setHealth } from './support/health';
+import { addSecondPhone } from './support/sync';
 
 test('acceptance 9: with health access denied, readiness uses check-ins only and Today prompts to connect', async ({
   phone,
@@ -41,9 +42,8 @@ test('repeated launches and a second phone show one readiness entry', async ({ p
   await phone.launch();
   await grantHealthData(phone, 'tired');
 
-  const secondPhone = await launchPhone();
-  await secondPhone.setDate('2027-01-04');
-  await secondPhone.signIn((await phone.getAccount()).email);
+  const secondPhone = await addSecondPhone(phone, launchPhone, '2027-01-04');
+  await phone.navigate('/today');
 
   for (const { page } of [phone, secondPhone]) {
     await expect(page.getByTestId('today-card')).toHaveText(expected!);

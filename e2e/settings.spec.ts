@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
+import { changeUnits } from './support/sync';
 
 function listReminders(phone: Phone) {
   return phone.page.evaluate(() => window.cumbreDev.listScheduledNotifications());
@@ -10,6 +11,36 @@ async function enableReminder(phone: Phone, name: string) {
   await phone.page.getByRole('switch', { name }).click();
   await expect.poll(() => listReminders(phone)).not.toEqual([]);
 }
+
+function listStoredValues(phone: Phone) {
+  const entityTypes = ['loggedSet', 'sessionLog', 'adjustment', 'bodyWeight'] as const;
+  return phone.page.evaluate((types) => Promise.all(types.map((type) => window.cumbreDev.listRecords(type))), entityTypes);
+}
+
+test('new units and a new language change every screen and old log entries, but no stored value', async ({ phone }) => {
+  await phone.loadScenario('freshStrength');
+  await phone.loadScenario('nextSessionPerformed');
+  const expected = await listStoredValues(phone);
+  const loadChange = (await phone.page.evaluate(() => window.cumbreDev.listRecords('adjustment'))).find(({ rule }) => rule === 'load_change')!;
+
+  await changeUnits(phone, 'imperial');
+  await phone.expectAccessible();
+  await phone.page.getByRole('radio', { name: 'Español' }).click();
+
+  const spanishTextByPath = {
+    '/history': 'Historial de sesiones',
+    [`/session/${loadChange.triggerData.sources.find(({ values }) => values.sessionId)!.values.sessionId}`]: 'Esfuerzo',
+    [`/adjustments/${loadChange.id}`]: 'Sentadilla',
+    '/progress': 'Peso corporal',
+  };
+  for (const [path, spanishText] of Object.entries(spanishTextByPath)) {
+    await phone.navigate(path);
+    await expect(phone.getText(spanishText)).toBeVisible();
+    await expect(phone.getText(/\d\slb/)).toBeVisible();
+    await expect(phone.getText(/\d\skg/)).toBeHidden();
+  }
+  expect(await listStoredValues(phone)).toEqual(expected);
+});
 
 test('a reminder of a missing check-in opens that check-in', async ({ phone }) => {
   await phone.loadScenario('freshStrength');

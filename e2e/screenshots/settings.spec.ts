@@ -7,7 +7,7 @@ test('settings', async ({ phone }) => {
   await phone.navigate('/settings');
   await phone.capture('settings');
 
-  for (const page of ['health', 'privacy', 'disclaimer', 'credits', 'reminders']) {
+  for (const page of ['profile', 'diet', 'health', 'privacy', 'disclaimer', 'credits', 'reminders']) {
     await phone.navigate(`/settings/${page}`);
     await phone.capture(`settings-${page}`);
   }

@@ -2,9 +2,9 @@ import type { LoggedSet } from '@/api/schema.gen';
 import { addDays, DAYS_PER_WEEK, getWeekStart, type CalendarDate } from '../calendar';
 import { groupBy, sortBy, sumBy } from '../collections';
 import { EPLEY_DIVISOR } from '../plan/loadArithmetic';
+import { RUNNING_ID } from '../plan/running/runBlocks';
 import { toKilograms } from '../units';
 
-const RUNNING_EXERCISE_ID = 'running';
 /** Epley's formula overestimates from longer sets. */
 const MAX_ESTIMATE_REP_COUNT = 15;
 
@@ -34,7 +34,7 @@ export function sumLiftedKilograms(sets: readonly StatisticsSet[]): number {
 
 export function sumRunMeters(sets: readonly StatisticsSet[]): number {
   return sumBy(sets.filter(isWorkingSet), ({ exerciseId, distanceMeters = 0 }) =>
-    exerciseId === RUNNING_EXERCISE_ID ? distanceMeters : 0,
+    exerciseId === RUNNING_ID ? distanceMeters : 0,
   );
 }
 

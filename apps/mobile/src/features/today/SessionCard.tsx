@@ -1,9 +1,10 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { Fragment, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button, Card, Column, Divider, Notice, Row, Text, Touchable, type Pill } from '@/components';
 import type { PlanSession, PlanView } from '@/domain/adaptation/planView';
 import { LOW_READINESS_LIMIT } from '@/domain/readiness/readiness';
+import { AdjustmentRow } from '@/features/adjustments/AdjustmentRow';
 import { ExerciseThumbnail } from '@/features/library/ExerciseThumbnail';
 import { keepPlannedSession } from '@/features/training/commands';
 import { useTrainingText } from '@/features/training/trainingText';
@@ -88,11 +89,13 @@ export function SessionCard(props: SessionCardProps): ReactElement {
         <Notice tone="health" icon="moon" message={t('lowReadiness.message', { limit: LOW_READINESS_LIMIT })} />
       )}
       <SessionActions {...props} />
+ {kind === 'planned' && session.adjustments.length > 0 && (<View style={styles.reasons}>{session.adjustments.map((adjustment) => (<Fragment key={adjustment.id}><Divider /><AdjustmentRow adjustment={adjustment} /></Fragment>))}</View>)}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  reasons: { marginBottom: -spacing.md },
   finishedMessage: { paddingBottom: spacing.md },
 });

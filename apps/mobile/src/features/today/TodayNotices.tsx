@@ -1,15 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Adjustment } from '@/api/schema.gen';
 import { ListCard, ListRow, Notice } from '@/components';
 import type { PlanView } from '@/domain/adaptation/planView';
 import { XP_PER_CHECK_IN } from '@/domain/progress/level';
+import { AdjustmentRow } from '@/features/adjustments/AdjustmentRow';
 import { RestrictionNotice } from '@/features/training/RestrictionNotice';
 import { useToday } from '@/services/useNow';
 import { findUnratedSession } from './todayState';
 
 /** What needs the user's attention besides today's session. */
-export function TodayNotices({ plan }: { plan: PlanView }): ReactElement {
+export function TodayNotices({ plan, latestChange }: { plan: PlanView; latestChange: Adjustment | null }): ReactElement {
   const { t } = useTranslation(['today', 'training']);
   const unratedSession = findUnratedSession(plan, useToday());
   return (
@@ -28,6 +30,7 @@ export function TodayNotices({ plan }: { plan: PlanView }): ReactElement {
           />
         </ListCard>
       )}
+{latestChange && <ListCard testID="latest-change"><AdjustmentRow adjustment={latestChange} /></ListCard>}
       {plan.restrictions.map((restriction) => (
         <RestrictionNotice key={restriction.area} restriction={restriction} />
       ))}

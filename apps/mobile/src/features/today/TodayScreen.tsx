@@ -35,11 +35,11 @@ export function TodayScreen(): ReactElement {
         }
       />
       <QueryView query={query} skeletonHeights={[156, 186, 120]}>
-        {({ plan, state, readiness, metrics }) => (
+        {({ plan, state, latestChange, readiness, metrics }) => (
           <>
             <ReadinessCard readiness={readiness} />
             <StateCard plan={plan} state={state} />
-            {plan?.goal.status === 'active' && <TodayNotices plan={plan} />}
+            {plan?.goal.status === 'active' && <TodayNotices plan={plan} latestChange={latestChange} />}
             <CelebrationCard />
             <HealthAccessCard isOnToday />
             {metrics.some(({ latestSample }) => latestSample) && <MetricCards summaries={metrics} />}

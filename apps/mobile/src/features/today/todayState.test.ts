@@ -54,6 +54,21 @@ describe('getTodayState', () => {
   });
 });
 
+describe('findLatestChange', () => {
+  it("shows next week's cut even after a newer entry", async () => {
+    const { sessions } = await requirePlan(context);
+    for (const [index, effort] of [9, 9, 6].entries()) await performSession(context, sessions[index], { effort });
+
+    expect((await loadToday(toQueryContext(context))).latestChange).toMatchObject({ rule: 'volume_down' });
+  });
+
+  it('does not repeat an entry that the session card lists', async () => {
+    await saveMorningCheck(context, { energy: 3, sleep: 3 });
+
+    expect((await loadToday(toQueryContext(context))).latestChange).toBeNull();
+  });
+});
+
 describe('findUnratedSession', () => {
   it.each([
     ['2027-01-07', true],

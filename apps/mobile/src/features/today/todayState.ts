@@ -1,5 +1,5 @@
-import type { Goal, Pause } from '@/api/schema.gen';
-import type { PlanSession, PlanView } from '@/domain/adaptation/planView';
+import type { Adjustment, Goal, Pause } from '@/api/schema.gen';
+import type { LogEntry, PlanSession, PlanView } from '@/domain/adaptation/planView';
 import { addDays, type CalendarDate } from '@/domain/calendar';
 import { isPerformed } from '@/domain/progress/streak';
 
@@ -37,6 +37,14 @@ export function getTodayState(plan: PlanView | null, today: CalendarDate): Today
   return currentPause
     ? { kind: 'paused', pause: currentPause }
     : { kind: 'rest', reason: getRestReason(todaySessions) };
+}
+
+/** Returns the newest entry that the session card does not list. A lighter next week outranks any newer entry. */
+export function findLatestChange(plan: PlanView, log: readonly LogEntry[], state: TodayState): Adjustment | null {
+  const nextWeek = plan.currentWeek && plan.weeks[plan.weeks.indexOf(plan.currentWeek) + 1];
+  if (nextWeek?.reduction) return nextWeek.reduction;
+  const listedIds = state.kind === 'planned' ? state.session.adjustments.map(({ id }) => id) : [];
+  return log.find(({ adjustment }) => adjustment.rule !== 'plan_created' && !listedIds.includes(adjustment.id))?.adjustment ?? null;
 }
 
 /** Returns the latest recently finished session without a check-in. */
