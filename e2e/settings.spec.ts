@@ -14,14 +14,19 @@ async function enableReminder(phone: Phone, name: string) {
 
 function listStoredValues(phone: Phone) {
   const entityTypes = ['loggedSet', 'sessionLog', 'adjustment', 'bodyWeight'] as const;
-  return phone.page.evaluate((types) => Promise.all(types.map((type) => window.cumbreDev.listRecords(type))), entityTypes);
+  return phone.page.evaluate(
+    (types) => Promise.all(types.map((type) => window.cumbreDev.listRecords(type))),
+    entityTypes,
+  );
 }
 
 test('new units and a new language change every screen and old log entries, but no stored value', async ({ phone }) => {
   await phone.loadScenario('freshStrength');
   await phone.loadScenario('nextSessionPerformed');
   const expected = await listStoredValues(phone);
-  const loadChange = (await phone.page.evaluate(() => window.cumbreDev.listRecords('adjustment'))).find(({ rule }) => rule === 'load_change')!;
+  const loadChange = (await phone.page.evaluate(() => window.cumbreDev.listRecords('adjustment'))).find(
+    ({ rule }) => rule === 'load_change',
+  )!;
 
   await changeUnits(phone, 'imperial');
   await phone.expectAccessible();

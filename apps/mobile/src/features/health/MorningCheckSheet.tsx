@@ -16,7 +16,11 @@ export function MorningCheckSheet({ onClose }: { onClose: () => void }): ReactEl
     <Sheet title={t('morningCheck.title')} subtitle={t('morningCheck.subtitle')} onClose={onClose}>
       <CheckInSlider name="energy" value={energy} onChange={setEnergy} />
       <CheckInSlider name="sleep" value={sleep} onChange={setSleep} />
-      <Button label={t('common:save')} isLoading={save.isRunning} onPress={() => save.run({ energy, sleep }, onClose)} />
+      <Button
+        label={t('common:save')}
+        isLoading={save.isRunning}
+        onPress={() => save.run({ energy, sleep }, onClose)}
+      />
     </Sheet>
   );
 }

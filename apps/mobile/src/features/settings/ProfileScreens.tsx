@@ -24,7 +24,13 @@ interface FormScreenProps<Values extends FieldValues> {
   children: ReactNode;
 }
 
-function FormScreen<Values extends FieldValues>({ page, form, isSaving, onSave, children }: FormScreenProps<Values>): ReactElement {
+function FormScreen<Values extends FieldValues>({
+  page,
+  form,
+  isSaving,
+  onSave,
+  children,
+}: FormScreenProps<Values>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const [isSaved, setIsSaved] = useState(false);
   const submit = form.handleSubmit((values) => onSave(values, () => setIsSaved(true)));
@@ -37,7 +43,10 @@ function FormScreen<Values extends FieldValues>({ page, form, isSaving, onSave, 
   }, [isSaved, t]);
 
   return (
-    <Screen header={<NavigationHeader title={t(`${page}.title`)} />} footer={<Button label={t('common:save')} isLoading={isSaving} onPress={() => void submit()} />}>
+    <Screen
+      header={<NavigationHeader title={t(`${page}.title`)} />}
+      footer={<Button label={t('common:save')} isLoading={isSaving} onPress={() => void submit()} />}
+    >
       <FormProvider {...form}>{children}</FormProvider>
       <Text variant="caption" color="secondary" align="center">
         {t(`${page}.note`)}
@@ -75,7 +84,12 @@ function FoodForm({ profile: { settings, allergies } }: { profile: Profile }): R
   const [before] = useState<FoodValues>({ dietType: settings.dietType ?? 'omnivore', allergies });
   const form = useForm({ defaultValues: before });
   return (
-    <FormScreen page="diet" form={form} isSaving={save.isRunning} onSave={(after, onSaved) => save.run({ before, after }, onSaved)}>
+    <FormScreen
+      page="diet"
+      form={form}
+      isSaving={save.isRunning}
+      onSave={(after, onSaved) => save.run({ before, after }, onSaved)}
+    >
       <FoodFields />
     </FormScreen>
   );

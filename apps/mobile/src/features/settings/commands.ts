@@ -6,7 +6,10 @@ import { writeAllergies, writeBodyWeight, writeSettings } from '@/features/profi
 import { loadAllergies } from '@/features/profile/queries';
 
 /** Saves the settings, and `bodyWeight` as today's weight when it is given. */
-export function saveBodyProfile({ database, clock }: CommandContext, { settings, bodyWeight }: { settings: Settings; bodyWeight?: Weight }): Promise<void> {
+export function saveBodyProfile(
+  { database, clock }: CommandContext,
+  { settings, bodyWeight }: { settings: Settings; bodyWeight?: Weight },
+): Promise<void> {
   return database.runTransaction(async (transaction) => {
     await writeSettings(transaction, settings);
     if (bodyWeight) await writeBodyWeight(transaction, toCalendarDate(clock.getNow()), bodyWeight);
@@ -14,9 +17,14 @@ export function saveBodyProfile({ database, clock }: CommandContext, { settings,
 }
 
 /** Applies the difference between two versions of the form, which keeps an allergy that another phone added meanwhile. */
-export function saveFoodProfile({ database }: CommandContext, { before, after }: { before: FoodValues; after: FoodValues }): Promise<void> {
+export function saveFoodProfile(
+  { database }: CommandContext,
+  { before, after }: { before: FoodValues; after: FoodValues },
+): Promise<void> {
   return database.runTransaction(async (transaction) => {
-    const addedElsewhere = (await loadAllergies(transaction)).filter((allergen) => !before.allergies.includes(allergen));
+    const addedElsewhere = (await loadAllergies(transaction)).filter(
+      (allergen) => !before.allergies.includes(allergen),
+    );
     await writeAllergies(transaction, [...new Set([...after.allergies, ...addedElsewhere])]);
     if (after.dietType !== before.dietType) await writeSettings(transaction, { dietType: after.dietType });
   });

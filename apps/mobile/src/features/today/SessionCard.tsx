@@ -89,7 +89,16 @@ export function SessionCard(props: SessionCardProps): ReactElement {
         <Notice tone="health" icon="moon" message={t('lowReadiness.message', { limit: LOW_READINESS_LIMIT })} />
       )}
       <SessionActions {...props} />
- {kind === 'planned' && session.adjustments.length > 0 && (<View style={styles.reasons}>{session.adjustments.map((adjustment) => (<Fragment key={adjustment.id}><Divider /><AdjustmentRow adjustment={adjustment} /></Fragment>))}</View>)}
+      {kind === 'planned' && session.adjustments.length > 0 && (
+        <View style={styles.reasons}>
+          {session.adjustments.map((adjustment) => (
+            <Fragment key={adjustment.id}>
+              <Divider />
+              <AdjustmentRow adjustment={adjustment} />
+            </Fragment>
+          ))}
+        </View>
+      )}
     </Card>
   );
 }

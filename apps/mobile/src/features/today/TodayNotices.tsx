@@ -11,7 +11,13 @@ import { useToday } from '@/services/useNow';
 import { findUnratedSession } from './todayState';
 
 /** What needs the user's attention besides today's session. */
-export function TodayNotices({ plan, latestChange }: { plan: PlanView; latestChange: Adjustment | null }): ReactElement {
+export function TodayNotices({
+  plan,
+  latestChange,
+}: {
+  plan: PlanView;
+  latestChange: Adjustment | null;
+}): ReactElement {
   const { t } = useTranslation(['today', 'training']);
   const unratedSession = findUnratedSession(plan, useToday());
   return (
@@ -30,7 +36,11 @@ export function TodayNotices({ plan, latestChange }: { plan: PlanView; latestCha
           />
         </ListCard>
       )}
-{latestChange && <ListCard testID="latest-change"><AdjustmentRow adjustment={latestChange} /></ListCard>}
+      {latestChange && (
+        <ListCard testID="latest-change">
+          <AdjustmentRow adjustment={latestChange} />
+        </ListCard>
+      )}
       {plan.restrictions.map((restriction) => (
         <RestrictionNotice key={restriction.area} restriction={restriction} />
       ))}

@@ -44,7 +44,10 @@ export function findLatestChange(plan: PlanView, log: readonly LogEntry[], state
   const nextWeek = plan.currentWeek && plan.weeks[plan.weeks.indexOf(plan.currentWeek) + 1];
   if (nextWeek?.reduction) return nextWeek.reduction;
   const listedIds = state.kind === 'planned' ? state.session.adjustments.map(({ id }) => id) : [];
-  return log.find(({ adjustment }) => adjustment.rule !== 'plan_created' && !listedIds.includes(adjustment.id))?.adjustment ?? null;
+  return (
+    log.find(({ adjustment }) => adjustment.rule !== 'plan_created' && !listedIds.includes(adjustment.id))
+      ?.adjustment ?? null
+  );
 }
 
 /** Returns the latest recently finished session without a check-in. */
