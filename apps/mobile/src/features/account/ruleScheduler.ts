@@ -1,6 +1,7 @@
 import type { CommandContext } from '@/database';
 import { toCalendarDate, type CalendarDate } from '@/domain/calendar';
 import { evaluatePlan, RULE_INPUT_ENTITY_TYPES } from '@/features/training/evaluation';
+import { repairSessionLogs } from '@/features/training/repairSessionLogs';
 import { loadPullCompletionTime } from '@/sync/pullChanges';
 
 export interface RuleScheduler {
@@ -25,6 +26,7 @@ export function startRuleScheduler(context: CommandContext): RuleScheduler {
       if (!(await loadPullCompletionTime(context.database))) return;
       const today = toCalendarDate(context.clock.getNow());
       if (today === evaluationDate && !(isComplete && hasRemoteRecords)) return;
+      if (isComplete) await repairSessionLogs(context);
       await evaluatePlan(context);
       evaluationDate = today;
       hasRemoteRecords = false;

@@ -9,12 +9,14 @@ import { useServices } from '@/services/services';
 import { useSessionStore } from '@/store/sessionStore';
 import { showToast } from '@/store/toastStore';
 import { spacing, useTheme } from '@/theme';
+import { buildAdjustmentsExport } from './adjustmentsExport';
 import { buildJsonExport } from './jsonExport';
 import { buildSetsExport } from './setsExport';
 
 const EXPORTS = [
   { key: 'everything', icon: 'archive-outline', tone: 'recovery', buildFile: buildJsonExport },
   { key: 'sets', icon: 'barbell-outline', tone: 'training', buildFile: buildSetsExport },
+  { key: 'adjustments', icon: 'git-compare-outline', tone: 'effort', buildFile: buildAdjustmentsExport },
 ] as const;
 
 export function ExportSection(): ReactElement {
