@@ -7,7 +7,8 @@ export type TrainingDayStatus = 'trained' | 'missed' | 'paused' | 'planned';
 export type TrainingDays = ReadonlyMap<CalendarDate, TrainingDayStatus>;
 
 export interface TrainingStreak {
-  currentLength: number;
+  /** The trained dates since the last missed one, oldest first. */
+  currentDates: CalendarDate[];
   longestLength: number;
 }
 
@@ -45,13 +46,13 @@ export function classifyTrainingDays(sessions: readonly DatedSession[], today: C
 
 /** Counts trained days since the last missed one. Rest days and pauses neither add to a streak nor end it. */
 export function calculateTrainingStreak(days: TrainingDays): TrainingStreak {
-  let currentLength = 0;
+  let currentDates: CalendarDate[] = [];
   let longestLength = 0;
   for (const date of [...days.keys()].sort()) {
     const status = days.get(date);
-    if (status === 'missed') currentLength = 0;
-    if (status === 'trained') currentLength += 1;
-    longestLength = Math.max(longestLength, currentLength);
+    if (status === 'missed') currentDates = [];
+    if (status === 'trained') currentDates.push(date);
+    longestLength = Math.max(longestLength, currentDates.length);
   }
-  return { currentLength, longestLength };
+  return { currentDates, longestLength };
 }

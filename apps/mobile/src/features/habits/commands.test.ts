@@ -1,4 +1,5 @@
 import { toQueryContext } from '@/database';
+import { addDays, listDates } from '@/domain/calendar';
 import { createRandomId } from '@/domain/recordId';
 import { createTestContext } from '@/testing/createTestContext';
 import { deleteHabit, saveHabit, setHabitCompletion } from './commands';
@@ -29,6 +30,15 @@ describe('habit commands', () => {
     await saveHabit(context, expected.habit);
 
     expect(await loadHabits(toQueryContext(context))).toMatchObject([{ streak: { length: 1 } }]);
+  });
+
+  it.each([7, 1])('counts a streak of 10 weeks in full with a weekly target of %i', async (targetPerWeek) => {
+    await saveHabit(context, { ...habit, targetPerWeek });
+    for (const completionDate of listDates(addDays(date, -70), addDays(date, -1))) {
+      await setHabitCompletion(context, { ...completion, date: completionDate });
+    }
+
+    expect(await loadHabits(toQueryContext(context))).toMatchObject([{ streak: { length: 10 * targetPerWeek } }]);
   });
 
   it.each([{ name: '   ' }, { name: 'a'.repeat(61) }, { targetPerWeek: 8 }])('refuses %p', async (fields) => {

@@ -7,7 +7,7 @@ import { toggleItem } from '@/domain/collections';
 import { saveSettings } from '@/features/profile/commands';
 import { useCommand } from '@/providers/useCommand';
 import { spacing } from '@/theme';
-import { METRIC_STYLES } from './metricDisplay';
+import { METRIC_STYLES } from './healthStyles';
 
 interface DashboardEditorSheetProps {
   initialMetrics: HealthMetric[];

@@ -6,7 +6,7 @@ import { useLocalQuery } from '@/providers/useLocalQuery';
 import { DashboardEditorSheet } from './DashboardEditorSheet';
 import { HealthAccessCard } from './HealthAccessCard';
 import { MetricCards, openMetric } from './MetricCards';
-import { METRIC_STYLES } from './metricDisplay';
+import { METRIC_STYLES } from './healthStyles';
 import { loadDashboard } from './queries';
 
 export function HealthDashboardScreen(): ReactElement {

@@ -4,7 +4,7 @@ import { healthMetricValues } from '@/api/schema.gen';
 import { Button, Icon, ListCard, ListRow, NavigationHeader, Notice, Screen } from '@/components';
 import { useServices } from '@/services/services';
 import { HealthAccessCard } from './HealthAccessCard';
-import { METRIC_STYLES } from './metricDisplay';
+import { METRIC_STYLES } from './healthStyles';
 import { useHealthConnection } from './useHealthConnection';
 
 /** Lists which metrics arrive, because iOS does not tell an app which permissions it has. */

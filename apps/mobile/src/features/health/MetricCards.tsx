@@ -8,7 +8,8 @@ import type { MetricSummary, TrendPoint } from '@/domain/health/metricSummary';
 import { useFormat } from '@/i18n/useFormat';
 import { useToday } from '@/services/useNow';
 import { spacing, useTheme } from '@/theme';
-import { METRIC_STYLES, useMetricFormat } from './metricDisplay';
+import { METRIC_STYLES } from './healthStyles';
+import { useHealthText } from './healthText';
 import { MetricValue } from './MetricValue';
 
 export function openMetric(metric: HealthMetric): void {
@@ -64,7 +65,7 @@ function MetricCard({ summary, isDetailed }: { summary: MetricSummary; isDetaile
   const { t } = useTranslation('health');
   const { tones } = useTheme();
   const format = useFormat();
-  const formatMetric = useMetricFormat();
+  const text = useHealthText();
   const today = useToday();
   const { metric, latestSample, trend, status } = summary;
   const { icon, tone } = METRIC_STYLES[metric];
@@ -84,7 +85,7 @@ function MetricCard({ summary, isDetailed }: { summary: MetricSummary; isDetaile
         </Row>
         <Column gap="none">
           {latestSample ? (
-            <MetricValue text={formatMetric(metric, latestSample.value)} />
+            <MetricValue text={text.value(metric, latestSample.value)} />
           ) : (
             <Text variant="heading" color="secondary">
               {t('noData')}

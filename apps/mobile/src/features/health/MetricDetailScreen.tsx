@@ -20,7 +20,8 @@ import { getMetersPerDistanceUnit } from '@/domain/units';
 import { NotFoundScreen } from '@/features/shell/NotFoundScreen';
 import { useFormat } from '@/i18n/useFormat';
 import { useLocalQuery } from '@/providers/useLocalQuery';
-import { METRIC_STYLES, useMetricFormat } from './metricDisplay';
+import { METRIC_STYLES } from './healthStyles';
+import { useHealthText } from './healthText';
 import { MetricValue } from './MetricValue';
 import { loadMetricSummary, LONG_TREND_DAY_COUNT, SHORT_TREND_DAY_COUNT } from './queries';
 import { TargetRangeCard } from './TargetRangeCard';
@@ -61,7 +62,7 @@ function MetricDetail({ metric }: { metric: HealthMetric }): ReactElement {
 function TrendCard({ summary }: { summary: MetricSummary }): ReactElement {
   const { t } = useTranslation('health');
   const format = useFormat();
-  const formatMetric = useMetricFormat();
+  const text = useHealthText();
   const {
     metric,
     latestSample,
@@ -90,7 +91,7 @@ function TrendCard({ summary }: { summary: MetricSummary }): ReactElement {
             </Text>
           )}
           {latestSample ? (
-            <MetricValue text={formatMetric(metric, latestSample.value)} />
+            <MetricValue text={text.value(metric, latestSample.value)} />
           ) : (
             <Text variant="heading">{t('noData')}</Text>
           )}
@@ -125,20 +126,18 @@ function TrendCard({ summary }: { summary: MetricSummary }): ReactElement {
   );
 }
 
-function AdviceCard({ summary: { metric, status } }: { summary: MetricSummary }): ReactElement {
+function AdviceCard({ summary }: { summary: MetricSummary }): ReactElement {
   const { t } = useTranslation('health');
-  const isMetricSpecific = status === 'below' || status === 'within' || status === 'above';
+  const text = useHealthText();
   return (
     <Card>
       <Row gap="md" align="flex-start">
-        <IconTile name="bulb" tone={METRIC_STYLES[metric].tone} />
+        <IconTile name="bulb" tone={METRIC_STYLES[summary.metric].tone} />
         <Column gap="xs" isFlexible>
           <Text role="heading" variant="bodyStrong">
             {t('detail.adviceTitle')}
           </Text>
-          <Text color="secondary">
-            {isMetricSpecific ? t(`metrics.${metric}.${status}`) : t(`detail.advice.${status}`)}
-          </Text>
+          <Text color="secondary">{text.advice(summary)}</Text>
         </Column>
       </Row>
     </Card>

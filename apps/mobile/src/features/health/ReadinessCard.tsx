@@ -5,14 +5,15 @@ import { Button, Card, Column, Icon, Meter, ProgressRing, Row, Text, Touchable }
 import type { Readiness } from '@/domain/readiness/readiness';
 import { chartColors, spacing } from '@/theme';
 import { MorningCheckSheet } from './MorningCheckSheet';
-import { BAND_STYLES, useFactorText } from './readinessDisplay';
+import { BAND_STYLES } from './healthStyles';
+import { useHealthText } from './healthText';
 import { ReadinessSheet } from './ReadinessSheet';
 
 const NARROW_SCREEN_WIDTH = 360;
 
 export function ReadinessCard({ readiness }: { readiness: Readiness }): ReactElement {
   const { t } = useTranslation('health');
-  const getFactorText = useFactorText();
+  const text = useHealthText();
   const ringSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 108 : 124;
   const [openSheet, setOpenSheet] = useState<'details' | 'morningCheck' | null>(null);
   const { score, band, factors, missingInputs } = readiness;
@@ -49,7 +50,7 @@ export function ReadinessCard({ readiness }: { readiness: Readiness }): ReactEle
           </ProgressRing>
           <Column gap="sm" isFlexible>
             {factors.map((factor) => {
-              const { label, valueText } = getFactorText(factor);
+              const { label, valueText } = text.factor(factor);
               return (
                 <Meter
                   key={factor.input}

@@ -12,12 +12,13 @@ import {
 } from '@/domain/readiness/readiness';
 import { useFormat } from '@/i18n/useFormat';
 import { chartColors } from '@/theme';
-import { BAND_STYLES, useFactorText } from './readinessDisplay';
+import { BAND_STYLES } from './healthStyles';
+import { useHealthText } from './healthText';
 
 function FactorRow({ factor }: { factor: ReadinessFactor }): ReactElement {
   const { t } = useTranslation('health');
   const format = useFormat();
-  const { label, valueText, baselineText } = useFactorText()(factor);
+  const { label, valueText, baselineText } = useHealthText().factor(factor);
   return (
     <Column gap="xs" accessible testID={`factor-${factor.input}`}>
       <Row align="flex-start">

@@ -7,7 +7,7 @@ import type { MetricSummary } from '@/domain/health/metricSummary';
 import { BASELINE_TOLERANCE_PERCENTS, type TargetRange } from '@/domain/health/targetRange';
 import { MIN_BASELINE_DAY_COUNT } from '@/domain/readiness/baseline';
 import { createStyles, radius } from '@/theme';
-import { useMetricFormat } from './metricDisplay';
+import { useHealthText } from './healthText';
 
 const MARKER_SIZE = 18;
 
@@ -30,10 +30,7 @@ export function TargetRangeCard({
   summary: MetricSummary;
 }): ReactElement {
   const { t } = useTranslation('health');
-  const formatMetric = useMetricFormat();
-  // A range names its unit once, except in hours and minutes.
-  const formatMinimum = (value: number): string =>
-    metric === 'sleep_min' ? formatMetric(metric, value) : formatMetric(metric, value).replace(/\s\D+$/, '');
+  const text = useHealthText();
   return (
     <Card testID="target-range">
       <Text role="heading" variant="bodyStrong">
@@ -48,12 +45,7 @@ export function TargetRangeCard({
                 percent: BASELINE_TOLERANCE_PERCENTS[metric],
               })}
             </Text>
-            <Text variant={index === 0 ? 'heading' : 'bodyStrong'}>
-              {t('range', {
-                minimum: formatMinimum(range.minimum),
-                maximum: formatMetric(metric, range.maximum),
-              })}
-            </Text>
+            <Text variant={index === 0 ? 'heading' : 'bodyStrong'}>{text.range(metric, range)}</Text>
           </Column>
           <RangeBar range={range} value={latestSample?.value} />
         </Column>

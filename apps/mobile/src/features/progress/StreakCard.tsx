@@ -41,7 +41,7 @@ export function StreakCard({ days }: { days: TrainingDays }): ReactElement {
   const { t } = useTranslation('progress');
   const styles = useStyles();
   const today = useToday();
-  const { currentLength, longestLength } = calculateTrainingStreak(days);
+  const { currentDates, longestLength } = calculateTrainingStreak(days);
   const dates = [today, ...days.keys()].sort();
   return (
     <Card testID="streak">
@@ -49,7 +49,7 @@ export function StreakCard({ days }: { days: TrainingDays }): ReactElement {
         <IconTile name="flame" tone="effort" size={48} />
         <Column gap="none" isFlexible>
           <Text role="heading" variant="heading">
-            {currentLength === 0 ? t('streak.none') : t('streak.length', { count: currentLength })}
+            {currentDates.length === 0 ? t('streak.none') : t('streak.length', { count: currentDates.length })}
           </Text>
           <Text variant="caption" color="secondary">
             {longestLength === 0 ? t('streak.start') : t('streak.longest', { count: longestLength })}

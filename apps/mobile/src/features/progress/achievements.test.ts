@@ -1,6 +1,6 @@
 import { toQueryContext } from '@/database';
 import { createTestContext } from '@/testing/createTestContext';
-import { createTestPlan, performSession } from '@/testing/trainingDriver';
+import { createTestPlan, performSession, requirePlan } from '@/testing/trainingDriver';
 import {
   ACHIEVEMENT_ENTITY_TYPES,
   dismissCelebration,
@@ -18,7 +18,8 @@ async function performSessions(startIndex, endIndex) {
   for (const session of sessions.slice(startIndex, endIndex)) await performSession(context, session);
 }
 
-const recordChange = (origin = 'local') => recordAchievements(context, { entityTypes, origin });
+const recordChange = (origin = 'local') =>
+  recordAchievements(context, { entityTypes, hasSavedRows: origin === 'local', hasPulledRows: origin === 'remote' });
 
 beforeEach(async () => {
   context = await createTestContext();
@@ -84,14 +85,24 @@ describe('loadBadges', () => {
   });
 });
 
-describe('loadStreakLength', () => {
-  it("continues into a new goal, without counting the old goal's remaining sessions as missed", async () => {
-    await performSessions(0, 2);
-    context.clock.setDate('2027-01-06');
+describe.each(['cached', 'not cached'])('loadStreakLength with earlier goals %s', (cacheState) => {
+  async function trainTwiceUnderNewGoal(startDate) {
+    context.clock.setDate(startDate);
     ({ sessions } = await createTestPlan(context, { weekdays: [3, 5] }));
+    if (cacheState === 'cached') await recordChange();
+    await performSessions(0, 2);
+    return loadStreakLength(toQueryContext(context), await requirePlan(context));
+  }
 
+  it("continues, without counting the old goal's remaining sessions as missed", async () => {
     await performSessions(0, 2);
 
-    expect(await loadStreakLength(toQueryContext(context))).toBe(4);
+    expect(await trainTwiceUnderNewGoal('2027-01-06')).toBe(4);
+  });
+
+  it('restarts after a day missed under the old goal', async () => {
+    await performSessions(0, 1);
+
+    expect(await trainTwiceUnderNewGoal('2027-01-06')).toBe(2);
   });
 });

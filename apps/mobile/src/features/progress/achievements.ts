@@ -1,16 +1,10 @@
-import {
-  toQueryContext,
-  type CommandContext,
-  type DatabaseChange,
-  type EntityType,
-  type QueryContext,
-  type Transaction,
-} from '@/database';
+import { toQueryContext, type CommandContext, type EntityType, type QueryContext, type Transaction } from '@/database';
 import { BADGES, type BadgeCode, type BadgeDefinition, type BadgeMeasure } from '@/domain/progress/badges';
 import { countPersonalRecords, sumLiftedKilograms, sumRunMeters } from '@/domain/progress/trainingStatistics';
 import { createNaturalId } from '@/domain/recordId';
+import { loadCurrentGoal, loadPlan } from '@/features/training/queries';
 import { loadFinishedSessions, loadLevel } from './queries';
-import { loadStreakLength } from './streakQueries';
+import { calculateInheritedDates, INHERITED_STREAK_KEY, loadStreakLength, type InheritedStreak } from './streakQueries';
 
 const CELEBRATION_KEY = 'celebration';
 const KNOWN_LEVEL_KEY = 'knownLevel';
@@ -28,7 +22,12 @@ export interface Celebration {
   badgeCodes: BadgeCode[];
 }
 
-type AchievementChange = Pick<DatabaseChange, 'entityTypes' | 'origin'>;
+/** A batch of commits, which can include both saves and pulls. */
+interface AchievementChange {
+  entityTypes: ReadonlySet<string>;
+  hasSavedRows: boolean;
+  hasPulledRows: boolean;
+}
 
 interface MeasureSource {
   /** A change to one of these prompts a new measurement. Sets are measured when their session finishes. */
@@ -49,7 +48,7 @@ function measureSetsWith(calculateValue: typeof sumRunMeters): MeasureSource {
 
 const MEASURE_SOURCES: Record<BadgeMeasure, MeasureSource> = {
   sessions: { triggers: ['sessionLog'], load: async ({ reader }) => (await loadFinishedSessions(reader)).length },
-  streakDays: { triggers: ['sessionLog'], load: loadStreakLength },
+  streakDays: { triggers: ['sessionLog'], load: async (context) => loadStreakLength(context, await loadPlan(context)) },
   checkIns: countRecordsOf('checkIn'),
   level: { triggers: ['sessionLog', 'checkIn'], load: async (context) => (await loadLevel(context)).level },
   liftedKilograms: measureSetsWith(sumLiftedKilograms),
@@ -131,6 +130,20 @@ async function updateKnownLevel(
   return { level, isNewLevel: level > (knownLevel ?? level) };
 }
 
+/** An earlier goal's days change only when a goal does, or when another phone's sessions arrive. */
+async function updateInheritedStreak(
+  transaction: Transaction,
+  context: QueryContext,
+  change: AchievementChange,
+): Promise<void> {
+  const goal = await loadCurrentGoal(transaction);
+  const cached = await transaction.getLocalValue<InheritedStreak>(INHERITED_STREAK_KEY);
+  const isAffected = change.entityTypes.has('goal') || (change.hasPulledRows && change.entityTypes.has('sessionLog'));
+  if (!goal || (cached?.goalId === goal.id && !isAffected)) return;
+  const streak: InheritedStreak = { goalId: goal.id, dates: await calculateInheritedDates(context) };
+  await transaction.setLocalValue(INHERITED_STREAK_KEY, streak);
+}
+
 /**
  * Awards the badges that `change` earned, and queues them and any new level for a celebration. A pull only updates
  * the known level: the phone that did the work has awarded and celebrated it.
@@ -138,8 +151,9 @@ async function updateKnownLevel(
 export function recordAchievements(context: CommandContext, change: AchievementChange): Promise<void> {
   return context.database.runTransaction(async (transaction) => {
     const queryContext = toQueryContext(context, transaction);
+    await updateInheritedStreak(transaction, queryContext, change);
     const { level, isNewLevel } = await updateKnownLevel(transaction, queryContext, change);
-    if (change.origin === 'remote') return;
+    if (!change.hasSavedRows) return;
 
     const badgeCodes = await findNewBadgeCodes(queryContext, change);
     if (badgeCodes.length === 0 && !isNewLevel) return;
@@ -158,5 +172,9 @@ export function recordAchievements(context: CommandContext, change: AchievementC
 }
 
 export function awardDueBadges(context: CommandContext): Promise<void> {
-  return recordAchievements(context, { entityTypes: new Set(ACHIEVEMENT_ENTITY_TYPES), origin: 'local' });
+  return recordAchievements(context, {
+    entityTypes: new Set(ACHIEVEMENT_ENTITY_TYPES),
+    hasSavedRows: true,
+    hasPulledRows: false,
+  });
 }

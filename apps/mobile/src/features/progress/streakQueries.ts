@@ -1,5 +1,5 @@
 import type { QueryContext } from '@/database';
-import type { PlanSession } from '@/domain/adaptation/planView';
+import type { PlanSession, PlanView } from '@/domain/adaptation/planView';
 import type { CalendarDate } from '@/domain/calendar';
 import {
   calculateTrainingStreak,
@@ -10,38 +10,63 @@ import {
 import { loadPlan } from '@/features/training/queries';
 import { loadGoals } from '@/features/training/records';
 
-function affectsStreak(session: PlanSession, closingDate: CalendarDate | undefined): boolean {
-  if (isPerformed(session)) return true;
-  // A race whose result has not been entered yet is not a missed day.
-  if (session.prescription.event && session.status === 'missed') return false;
-  return closingDate === undefined || session.date < closingDate;
+export const INHERITED_STREAK_KEY = 'inheritedStreak';
+
+/** The streak that earlier goals pass on to `goalId`. It is cached, because it can span years of plans. */
+export interface InheritedStreak {
+  goalId: string;
+  dates: CalendarDate[];
 }
 
-/** Classifies the days of each goal, newest goal first, until `isSufficient` accepts the days so far. */
-async function collectTrainingDays(
+/** A goal's remaining sessions are no longer due once it has a result, or from `successorStartDate`. */
+function listStreakSessions(plan: PlanView | null, successorStartDate?: CalendarDate): PlanSession[] {
+  const closingDate = plan?.goal.result?.date ?? successorStartDate;
+  return (plan?.sessions ?? []).filter((session) => {
+    if (isPerformed(session)) return true;
+    // A race whose result has not been entered yet is not a missed day.
+    if (session.prescription.event && session.status === 'missed') return false;
+    return closingDate === undefined || session.date < closingDate;
+  });
+}
+
+/** Collects the sessions of the goals before the current one, newest goal first, until `isSufficient` accepts them. */
+async function loadEarlierSessions(
   context: QueryContext,
-  isSufficient: (days: TrainingDays) => boolean,
-): Promise<TrainingDays> {
-  const goals = (await loadGoals(context.reader)).reverse();
+  isSufficient: (sessions: PlanSession[]) => boolean,
+): Promise<PlanSession[]> {
+  const [currentGoal, ...earlierGoals] = (await loadGoals(context.reader)).reverse();
   const sessions: PlanSession[] = [];
-  let days: TrainingDays = new Map();
-  for (const [index, goal] of goals.entries()) {
-    // A goal's remaining sessions are no longer due once it has a result or a successor.
-    const closingDate = goal.result?.date ?? goals[index - 1]?.startDate;
-    const plan = await loadPlan(context, goal.id);
-    sessions.push(...(plan?.sessions ?? []).filter((session) => affectsStreak(session, closingDate)));
-    days = classifyTrainingDays(sessions, context.today);
-    if (isSufficient(days)) break;
+  let successor = currentGoal;
+  for (const goal of earlierGoals) {
+    sessions.push(...listStreakSessions(await loadPlan(context, goal.id), successor?.startDate));
+    if (isSufficient(sessions)) break;
+    successor = goal;
   }
-  return days;
+  return sessions;
 }
 
-export function loadTrainingDays(context: QueryContext): Promise<TrainingDays> {
-  return collectTrainingDays(context, () => false);
+function hasMissedDay(days: TrainingDays): boolean {
+  return [...days.values()].includes('missed');
 }
 
-/** Returns the current streak. Goals before the last missed day cannot affect it and are not read. */
-export async function loadStreakLength(context: QueryContext): Promise<number> {
-  const days = await collectTrainingDays(context, (daysSoFar) => [...daysSoFar.values()].includes('missed'));
-  return calculateTrainingStreak(days).currentLength;
+/** Classifies the days of every goal. */
+export async function loadTrainingDays(context: QueryContext): Promise<TrainingDays> {
+  const earlierSessions = await loadEarlierSessions(context, () => false);
+  return classifyTrainingDays([...earlierSessions, ...listStreakSessions(await loadPlan(context))], context.today);
+}
+
+/** Returns the dates of the streak at the end of the earlier goals. Goals before the last missed day are not read. */
+export async function calculateInheritedDates(context: QueryContext): Promise<CalendarDate[]> {
+  const classify = (sessions: PlanSession[]): TrainingDays => classifyTrainingDays(sessions, context.today);
+  const earlierSessions = await loadEarlierSessions(context, (sessions) => hasMissedDay(classify(sessions)));
+  return calculateTrainingStreak(classify(earlierSessions)).currentDates;
+}
+
+/** Returns the length of the current streak. `plan` is the current goal's. */
+export async function loadStreakLength(context: QueryContext, plan: PlanView | null): Promise<number> {
+  const cached = await context.reader.getLocalValue<InheritedStreak>(INHERITED_STREAK_KEY);
+  const inheritedDates =
+    cached && cached.goalId === plan?.goal.id ? cached.dates : await calculateInheritedDates(context);
+  const sessions = [...inheritedDates.map((date) => ({ date, status: 'done' as const })), ...listStreakSessions(plan)];
+  return calculateTrainingStreak(classifyTrainingDays(sessions, context.today)).currentDates.length;
 }

@@ -25,7 +25,8 @@ export function useAchievementTask(): void {
         concatMap((changes) =>
           recordAchievements(context, {
             entityTypes: new Set(changes.flatMap(({ entityTypes }) => [...entityTypes])),
-            origin: changes.some(({ origin }) => origin === 'local') ? 'local' : 'remote',
+            hasSavedRows: changes.some(({ origin }) => origin === 'local'),
+            hasPulledRows: changes.some(({ origin }) => origin === 'remote'),
           }).catch(crashReporter.reportError),
         ),
       )

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, LargeHeader, QueryView, Screen, SectionHeader } from '@/components';
+import { IconButton, LargeHeader, Pill, QueryView, Screen, SectionHeader } from '@/components';
 import { SyncIndicator } from '@/features/account/SyncIndicator';
 import { HabitChecklist } from '@/features/habits/HabitChecklist';
 import { HealthAccessCard } from '@/features/health/HealthAccessCard';
@@ -9,7 +9,6 @@ import { MetricCards } from '@/features/health/MetricCards';
 import { ReadinessCard } from '@/features/health/ReadinessCard';
 import { TodayMealsCard } from '@/features/nutrition/TodayMealsCard';
 import { CelebrationCard } from '@/features/progress/CelebrationCard';
-import { StreakPill } from '@/features/progress/StreakPill';
 import { useFormat } from '@/i18n/useFormat';
 import { useLocalQuery } from '@/providers/useLocalQuery';
 import { useToday } from '@/services/useNow';
@@ -19,7 +18,7 @@ import { StateCard } from './StateCard';
 import { TodayNotices } from './TodayNotices';
 
 export function TodayScreen(): ReactElement {
-  const { t } = useTranslation(['today', 'habits']);
+  const { t } = useTranslation(['today', 'habits', 'progress']);
   const format = useFormat();
   const query = useLocalQuery(['today'], loadToday);
   return (
@@ -35,7 +34,7 @@ export function TodayScreen(): ReactElement {
         }
       />
       <QueryView query={query} skeletonHeights={[156, 186, 120]}>
-        {({ plan, state, latestChange, readiness, metrics }) => (
+        {({ plan, state, latestChange, readiness, metrics, streakLength }) => (
           <>
             <ReadinessCard readiness={readiness} />
             <StateCard plan={plan} state={state} />
@@ -43,7 +42,14 @@ export function TodayScreen(): ReactElement {
             <CelebrationCard />
             <HealthAccessCard isOnToday />
             {metrics.some(({ latestSample }) => latestSample) && <MetricCards summaries={metrics} />}
-            <SectionHeader title={t('habits:title')} accessory={<StreakPill />} />
+            <SectionHeader
+              title={t('habits:title')}
+              accessory={
+                streakLength > 0 && (
+                  <Pill icon="flame" tone="effort" label={t('progress:streak.length', { count: streakLength })} />
+                )
+              }
+            />
             <HabitChecklist />
             <TodayMealsCard />
             <ShortcutList
