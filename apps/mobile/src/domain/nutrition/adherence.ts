@@ -2,8 +2,8 @@ import type { Macros } from '@/api/schema.gen';
 import { sumBy } from '../collections';
 import { scaleMacros, sumMacros } from './macros';
 
-const ENERGY_TOLERANCE = 0.1;
-const MIN_PROTEIN_SHARE = 0.9;
+export const ENERGY_TOLERANCE = 0.1;
+export const MIN_PROTEIN_SHARE = 0.9;
 
 export interface AdherenceDay {
   target: Macros | null;

@@ -6,7 +6,7 @@ import { scaleMacros } from './macros';
 import { getDayTolerance, SLOT_ENERGY_SHARE, type PlannedMeal } from './meal';
 
 // Costs are relative to one another. A dish with the lowest total is chosen.
-const NEW_INGREDIENT_COST = 1.3;
+const NEW_INGREDIENT_COST = 1.7;
 const SUBSTITUTE_COST = 2.5;
 const SUPPLEMENT_COST = 1.5;
 const SAME_DAY_COST = 7;
@@ -85,6 +85,8 @@ export interface PantryOutlook {
   /** Grams that no planned meal uses yet, by ingredient id. */
   stock: ReadonlyMap<string, number>;
   remainingDayCount: number;
+  /** The urgency above which one meal a day cannot use a stock up. */
+  twoMealUrgency: number;
 }
 
 /** Returns the typical portions per day that use the stock up, or 0 if there is none or too much to use up. */
@@ -97,12 +99,14 @@ export function calculatePantryUrgency(
   return grams / portion.typical / Math.max(0.5, remainingDayCount - PANTRY_MARGIN_DAYS);
 }
 
-/** Returns how strongly the pantry favors `dish`. */
-export function calculatePantryBonus(dish: Dish, pantry: PantryOutlook): number {
+/** Returns how strongly the pantry favors `dish`. A second use in a day is favored only when one is not enough. */
+export function calculatePantryBonus(dish: Dish, pantry: PantryOutlook, sameDayIds: ReadonlySet<string>): number {
   let bonus = 0;
   for (const { ingredient } of dish.parts) {
     if ((pantry.stock.get(ingredient.id) ?? 0) <= 0) continue;
-    bonus += PANTRY_BONUS * (1 + 2 * calculatePantryUrgency(ingredient, pantry));
+    const urgency = calculatePantryUrgency(ingredient, pantry);
+    if (sameDayIds.has(ingredient.id) && urgency < pantry.twoMealUrgency) continue;
+    bonus += PANTRY_BONUS * (1 + 2 * urgency);
   }
   return bonus;
 }

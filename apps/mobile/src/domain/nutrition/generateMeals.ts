@@ -22,6 +22,8 @@ const RANDOM_COST = 4;
 /** Portions of a pantry ingredient grow with the urgency of using it up. */
 const PANTRY_PORTION_FACTOR = 2;
 const MAX_PANTRY_PORTION_FACTOR = 1.6;
+/** The day's carbohydrate target at which one meal takes about one typical portion of a staple. */
+const TYPICAL_PORTION_CARBS_G = 230;
 /** Main meals are chosen first, since they matter most to variety and to the pantry. */
 const SLOT_SELECTION_ORDER: readonly MealSlot[] = ['lunch', 'dinner', 'breakfast', 'snack'];
 
@@ -106,7 +108,9 @@ function planDay(planner: Planner, date: CalendarDate, weekMeals: PlannedMeal[],
         const varietyCost = calculateWeekCost(dish, usage, pantry) + calculateSameDayCost(dish, sameDayIds);
         const randomCost = RANDOM_COST * planner.random();
         return (
-          fitWeight * (fitCost + randomCost) + varietyCost - Math.sqrt(fitWeight) * calculatePantryBonus(dish, pantry)
+          fitWeight * (fitCost + randomCost) +
+          varietyCost -
+          Math.sqrt(fitWeight) * calculatePantryBonus(dish, pantry, sameDayIds)
         );
       });
       if (cheapestDish) dishes.push(cheapestDish);
@@ -137,11 +141,16 @@ function planDay(planner: Planner, date: CalendarDate, weekMeals: PlannedMeal[],
 export function generateMeals(request: MealRequest): PlannedMeal[] {
   const planner = createPlanner(request);
   const stock = new Map(request.stock);
+  const twoMealUrgency = request.target.carbsG / TYPICAL_PORTION_CARBS_G;
   const generatedMeals: PlannedMeal[] = [];
   for (const [index, date] of request.dates.entries()) {
     const laterMeals = request.resizableMeals.filter((meal) => meal.date > date);
     const weekMeals = [...request.keptMeals, ...generatedMeals, ...laterMeals];
-    const meals = planDay(planner, date, weekMeals, { stock, remainingDayCount: request.dates.length - index });
+    const meals = planDay(planner, date, weekMeals, {
+      stock,
+      remainingDayCount: request.dates.length - index,
+      twoMealUrgency,
+    });
     for (const { ingredientId, grams } of meals.flatMap((meal) => meal.items)) {
       const stockGrams = stock.get(ingredientId);
       if (stockGrams !== undefined) stock.set(ingredientId, stockGrams - grams);

@@ -3,12 +3,12 @@ import { KCAL_PER_GRAM } from './macros';
 
 const SEX_CONSTANT_KCAL: Record<Sex, number> = { female: -161, male: 5 };
 const MIN_ENERGY_KCAL: Record<Sex, number> = { female: 1200, male: 1500 };
-const GOAL_OFFSET: Record<GoalType, number> = { fat_loss: -0.2, muscle_gain: 0.1, race: 0, strength: 0 };
+export const GOAL_OFFSET: Record<GoalType, number> = { fat_loss: -0.2, muscle_gain: 0.1, race: 0, strength: 0 };
 const MIN_DEFICIT_AGE = 18;
 const MIN_DEFICIT_BMI = 18.5;
-const DEFAULT_PROTEIN_G_PER_KG = 2;
-const FAT_LOSS_PROTEIN_G_PER_KG = 2.2;
-const MIN_PROTEIN_G_PER_KG = 1.6;
+export const DEFAULT_PROTEIN_G_PER_KG = 2;
+export const FAT_LOSS_PROTEIN_G_PER_KG = 2.2;
+export const MIN_PROTEIN_G_PER_KG = 1.6;
 export const FAT_G_PER_KG = 0.8;
 const MIN_CARBS_G = 100;
 

@@ -47,7 +47,7 @@ it('keeps an absurd amount and names the allowed range', async () => {
 it('shows the shortfall of a day that is under its targets', async () => {
   await renderDay(CHICKEN_BOWL_ITEMS.map((item) => ({ ...item, grams: 5 })));
 
-  expect(screen.getByText(/kcal short/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Short by \d+.kcal/)).toBeOnTheScreen();
 });
 
 it('plans next week on request', async () => {

@@ -42,7 +42,7 @@ function SummaryCard({ day, target }: { day: NutritionDay; target: Macros }): Re
   const { t } = useTranslation('nutrition');
   const format = useFormat();
   return (
-    <Card>
+    <Card testID={`summary-${day.date}`}>
       <DayProgress eaten={day.eaten} target={target} />
       <Divider />
       <Row style={styles.summaryFooter}>
@@ -80,11 +80,21 @@ function DeviationNotice({ planned, target }: { planned: Macros; target: Macros 
   const { t } = useTranslation('nutrition');
   const format = useFormat();
   const foodText = useFoodText();
-  const deviations = findTargetDeviations(planned, target).map(({ macro, difference }) =>
-    t(difference < 0 ? 'day.shortfall' : 'day.excess', { amount: foodText.macroAmount(macro, Math.abs(difference)) }),
-  );
+  const deviations = findTargetDeviations(planned, target);
   if (deviations.length === 0) return null;
-  const message = t('day.deviationMessage', { deviations: format.list(deviations) });
+
+  function describeDeviations(key: 'day.shortfall' | 'day.excess', sign: number): string[] {
+    const amounts = deviations
+      .filter(({ difference }) => Math.sign(difference) === sign)
+      .map(({ macro, difference }) => foodText.macroAmount(macro, Math.abs(difference)));
+    return amounts.length === 0 ? [] : [t(key, { amounts: format.list(amounts) })];
+  }
+
+  const message = [
+    ...describeDeviations('day.shortfall', -1),
+    ...describeDeviations('day.excess', 1),
+    t('day.deviationAdvice'),
+  ].join(' ');
   return <Notice tone="effort" title={t('day.deviationTitle')} message={message} />;
 }
 

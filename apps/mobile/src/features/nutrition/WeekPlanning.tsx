@@ -6,12 +6,12 @@ import { useFormat } from '@/i18n/useFormat';
 import { useCommand } from '@/providers/useCommand';
 import { useToday } from '@/services/useNow';
 import { showToast } from '@/store/toastStore';
-import { regenerateWeek } from './commands';
+import { regenerateMeals } from './commands';
 
 /** The empty state of a current or future week without meals. */
 export function UnplannedWeek({ weekStart }: { weekStart: CalendarDate }): ReactElement {
   const { t } = useTranslation('nutrition');
-  const regenerate = useCommand(regenerateWeek);
+  const regenerate = useCommand(regenerateMeals);
   const label = t(weekStart > useToday() ? 'week.planNext' : 'week.plan');
   return (
     <EmptyState
@@ -24,19 +24,21 @@ export function UnplannedWeek({ weekStart }: { weekStart: CalendarDate }): React
   );
 }
 
+/** Without `weekStart`, it regenerates every planned week. */
 export function RegenerateSheet({
   weekStart,
   onClose,
 }: {
-  weekStart: CalendarDate;
+  weekStart?: CalendarDate;
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation('nutrition');
   const format = useFormat();
-  const regenerate = useCommand(regenerateWeek);
+  const regenerate = useCommand(regenerateMeals);
+  const week = weekStart && format.dateRange(weekStart, addDays(weekStart, DAYS_PER_WEEK - 1));
   return (
     <ConfirmSheet
-      title={t('week.regenerateTitle', { week: format.dateRange(weekStart, addDays(weekStart, DAYS_PER_WEEK - 1)) })}
+      title={week ? t('week.regenerateTitle', { week }) : t('week.regenerateAllTitle')}
       message={t('week.regenerateMessage')}
       confirmLabel={t('week.regenerateConfirm')}
       isLoading={regenerate.isRunning}

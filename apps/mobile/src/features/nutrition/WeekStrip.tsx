@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Column, IconButton, playSelectionHaptic, Row, Text, Touchable } from '@/components';
 import { addDays, DAYS_PER_WEEK, getWeekStart, listDates, type CalendarDate } from '@/domain/calendar';
 import { useFormat } from '@/i18n/useFormat';
@@ -59,24 +60,26 @@ export function WeekStrip({ date, today, onChange }: WeekStripProps): ReactEleme
                 playSelectionHaptic();
                 onChange(day);
               }}
-              style={[styles.day, isSelected && styles.selectedDay]}
+              style={styles.dayButton}
             >
-              <Text
-                variant="caption"
-                color="secondary"
-                maxFontSizeMultiplier={1.4}
-                style={isSelected && styles.selectedText}
-              >
-                {format.date(day, 'weekdayInitial')}
-              </Text>
-              <Text
-                variant="bodyStrong"
-                color={day === today ? 'training' : 'primary'}
-                maxFontSizeMultiplier={1.4}
-                style={isSelected && styles.selectedText}
-              >
-                {format.date(day, 'day')}
-              </Text>
+              <View style={[styles.day, isSelected && styles.selectedDay]}>
+                <Text
+                  variant="caption"
+                  color="secondary"
+                  maxFontSizeMultiplier={1.4}
+                  style={isSelected && styles.selectedText}
+                >
+                  {format.date(day, 'weekdayInitial')}
+                </Text>
+                <Text
+                  variant="bodyStrong"
+                  color={day === today ? 'training' : 'primary'}
+                  maxFontSizeMultiplier={1.4}
+                  style={isSelected && styles.selectedText}
+                >
+                  {format.date(day, 'day')}
+                </Text>
+              </View>
             </Touchable>
           );
         })}
@@ -87,9 +90,9 @@ export function WeekStrip({ date, today, onChange }: WeekStripProps): ReactEleme
 
 const useStyles = createStyles(({ colors }) => ({
   weekRow: { marginTop: -spacing.md },
-  // Seven days of 44 points need more than the content width of a 320-point screen.
   dayRow: { marginHorizontal: -spacing.xs },
-  day: { flex: 1, minHeight: 50, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
+  dayButton: { flex: 1, paddingHorizontal: spacing.xs },
+  day: { minHeight: 50, alignItems: 'center', justifyContent: 'center', borderRadius: radius.control },
   selectedDay: { backgroundColor: colors.text },
   selectedText: { color: colors.background },
 }));

@@ -8,7 +8,8 @@ import {
   excludeIngredient,
   logBodyWeight,
   logEatenFood,
-  regenerateWeek,
+  regenerateMeals,
+  replaceConflictingMeals,
   saveMealContent,
   setMealEaten,
   updateMealPlan,
@@ -59,9 +60,15 @@ describe('updateMealPlan', () => {
   });
 
   it('plans from today to Sunday', async () => {
+    const actual = await loadMeals(await createPlannedContext('2027-01-08'));
+
+    expect([...new Set(actual.map((meal) => meal.date))]).toEqual(['2027-01-08', '2027-01-09', '2027-01-10']);
+  });
+
+  it('also plans next week from Saturday on', async () => {
     const actual = await loadMeals(await createPlannedContext('2027-01-09'));
 
-    expect([...new Set(actual.map((meal) => meal.date))]).toEqual(['2027-01-09', '2027-01-10']);
+    expect(actual.at(-1).date).toBe('2027-01-17');
   });
 
   it('writes the same rows on two phones', async () => {
@@ -80,7 +87,7 @@ describe('updateMealPlan', () => {
 
   it('replaces conflicting meals in both planned weeks after a change of diet, edited ones included', async () => {
     const context = await createPlannedContext();
-    await regenerateWeek(context, NEXT_MONDAY);
+    await regenerateMeals(context, NEXT_MONDAY);
     await saveMealContent(context, CHICKEN_LUNCH);
     await saveSettings(context, { dietType: 'vegan' });
 
@@ -112,13 +119,23 @@ it('keeps an eaten meal when another phone later writes a generated one for its 
   expect(await loadLunch(context)).toMatchObject({ isEaten: true, record: { items: record.items } });
 });
 
-describe('regenerateWeek', () => {
+it('replaces a conflicting meal that another phone wrote', async () => {
+  const context = await createPlannedContext();
+  await excludeIngredient(context, 'chicken_breast');
+  await saveMealContent(context, CHICKEN_LUNCH);
+
+  await replaceConflictingMeals(context);
+
+  expect(await loadMeals(context)).toHaveLength(28);
+});
+
+describe('regenerateMeals', () => {
   it('keeps eaten meals', async () => {
     const context = await createPlannedContext();
     await setMealEaten(context, { ...LUNCH, isEaten: true });
     const expected = await loadLunch(context);
 
-    await regenerateWeek(context, MONDAY);
+    await regenerateMeals(context, MONDAY);
 
     expect(await loadLunch(context)).toEqual(expected);
   });
@@ -127,7 +144,7 @@ describe('regenerateWeek', () => {
     const context = await createPlannedContext();
     const previous = await loadContents(context);
 
-    await regenerateWeek(context, MONDAY);
+    await regenerateMeals(context, MONDAY);
 
     expect(await loadContents(context)).not.toEqual(previous);
   });

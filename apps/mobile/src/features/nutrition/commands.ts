@@ -4,8 +4,9 @@ import type { CalendarDate } from '@/domain/calendar';
 import type { MealKey, PlannedMeal } from '@/domain/nutrition/meal';
 import { createNaturalId, createRandomId } from '@/domain/recordId';
 import { writeBodyWeight } from '@/features/profile/commands';
-import { planWeek, updatePlannedWeeks } from './mealPlanning';
-import { requireMeal, writeUserMeal } from './mealRecords';
+import { planCurrentWeeks, planWeek } from './mealPlanning';
+import { isMealVisible, loadStoredMeals, requireMeal, writeUserMeal } from './mealRecords';
+import { loadFoodRestrictions } from './profileQueries';
 
 /** The limits of EatenFood and MealItem in the API contract. */
 const MAX_FOOD_NAME_LENGTH = 300;
@@ -19,14 +20,24 @@ function validateGrams(grams: number): void {
 /** Generates missing meals, replaces those that conflict with a restriction, and follows a changed target. */
 export function updateMealPlan(context: CommandContext): Promise<void> {
   const { today } = toQueryContext(context);
-  return context.database.runTransaction((transaction) => updatePlannedWeeks(transaction, today));
+  return context.database.runTransaction((transaction) => planCurrentWeeks(transaction, today, 'update'));
 }
 
-/** Generates the week anew from today on, keeping eaten meals. */
-export function regenerateWeek(context: CommandContext, weekStart: CalendarDate): Promise<void> {
+/** Updates the plan only if an upcoming meal conflicts, as one from a phone that lacked a restriction can. */
+export async function replaceConflictingMeals(context: CommandContext): Promise<void> {
+  const { reader, today } = toQueryContext(context);
+  const restrictions = await loadFoodRestrictions(reader);
+  const meals = await loadStoredMeals(reader, { fromDate: today });
+  if (!meals.every((meal) => isMealVisible(meal, restrictions))) await updateMealPlan(context);
+}
+
+/** Generates a week anew from today on, keeping eaten meals. Without `weekStart`, that is every planned week. */
+export function regenerateMeals(context: CommandContext, weekStart: CalendarDate | undefined): Promise<void> {
   const { today } = toQueryContext(context);
   return context.database.runTransaction((transaction) =>
-    planWeek(transaction, { today, weekStart, mode: 'regenerate' }),
+    weekStart
+      ? planWeek(transaction, { today, weekStart, mode: 'regenerate' })
+      : planCurrentWeeks(transaction, today, 'regenerate'),
   );
 }
 
@@ -57,7 +68,7 @@ export function excludeIngredient(context: CommandContext, ingredientId: string)
       id: createNaturalId('excludedIngredient', ingredientId),
       ingredientId,
     });
-    await updatePlannedWeeks(transaction, toQueryContext(context).today);
+    await planCurrentWeeks(transaction, toQueryContext(context).today, 'update');
   });
 }
 
@@ -70,7 +81,7 @@ export function logBodyWeight(context: CommandContext, weight: Weight): Promise<
   const { today } = toQueryContext(context);
   return context.database.runTransaction(async (transaction) => {
     await writeBodyWeight(transaction, today, weight);
-    await updatePlannedWeeks(transaction, today);
+    await planCurrentWeeks(transaction, today, 'update');
   });
 }
 

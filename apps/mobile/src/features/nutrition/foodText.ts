@@ -7,6 +7,9 @@ import { GRAMS_PER_OUNCE, GRAMS_PER_POUND } from '@/domain/units';
 import type { Formatter } from '@/i18n/formatter';
 import { useFormat } from '@/i18n/useFormat';
 
+const MIN_MEASURE_COUNT = 0.35;
+const MAX_FRACTIONAL_COUNT = 4;
+
 /** Words amounts of food in one language. Like `Formatter`, each method is named after what it formats. */
 export class FoodText {
   constructor(
@@ -54,11 +57,11 @@ export class FoodText {
     return this.t(`units.${unit}`, { amount, count: Math.ceil(count) });
   }
 
-  /** "About 1½ cups", or undefined for less than half of the measure. */
+  /** "About 1½ cups", or undefined when the measure says nothing about `grams`. */
   householdMeasure({ measure }: Ingredient, grams: number): string | undefined {
     const exactCount = grams / measure.grams;
-    if (exactCount < 0.35) return undefined;
-    const count = exactCount > 4 ? Math.round(exactCount) : Math.round(exactCount * 2) / 2;
+    if (measure.unit === 'serving' || exactCount < MIN_MEASURE_COUNT) return undefined;
+    const count = exactCount > MAX_FRACTIONAL_COUNT ? Math.round(exactCount) : Math.round(exactCount * 2) / 2;
     return this.t('about', { measure: this.unitCount(measure.unit, count) });
   }
 

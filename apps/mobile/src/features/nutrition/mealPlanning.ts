@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import type { Macros, Meal } from '@/api/schema.gen';
 import { FOOD_CATALOG } from '@/catalog/foodCatalog';
 import type { Transaction } from '@/database';
-import { addDays, DAYS_PER_WEEK, getWeekStart, listDates, type CalendarDate } from '@/domain/calendar';
+import { addDays, DAYS_PER_WEEK, getWeekday, getWeekStart, listDates, type CalendarDate } from '@/domain/calendar';
 import { MEAL_SLOTS } from '@/domain/nutrition/food';
 import { generateMeals } from '@/domain/nutrition/generateMeals';
 import { calculateItemsMacros, findTargetDeviations, formatMealKey } from '@/domain/nutrition/meal';
@@ -11,6 +11,9 @@ import { createNaturalId } from '@/domain/recordId';
 import { loadPantryInput } from '@/features/pantry/queries';
 import { createMealId, isMealVisible, loadStoredMeals } from './mealRecords';
 import { loadFoodRestrictions, loadTargetCalculation } from './profileQueries';
+
+/** The first weekday on which next week is planned without being asked for, in time for the weekend's shopping. */
+const SATURDAY = 6;
 
 /** `update` changes only what is missing, conflicting or off a changed target. `regenerate` keeps only eaten meals. */
 type PlanningMode = 'update' | 'regenerate';
@@ -93,12 +96,17 @@ export async function planWeek(transaction: Transaction, { today, weekStart, mod
   );
 }
 
-/** Updates the current week, and the next one if the user has planned it. */
-export async function updatePlannedWeeks(transaction: Transaction, today: CalendarDate): Promise<void> {
+/** Plans the current week, and the next one if it is the weekend or the user has already planned it. */
+export async function planCurrentWeeks(
+  transaction: Transaction,
+  today: CalendarDate,
+  mode: PlanningMode,
+): Promise<void> {
   const weekStart = getWeekStart(today);
   const nextWeekStart = addDays(weekStart, DAYS_PER_WEEK);
-  await planWeek(transaction, { today, weekStart, mode: 'update' });
-  if ((await transaction.listRecords('meal', { fromDate: nextWeekStart })).length > 0) {
-    await planWeek(transaction, { today, weekStart: nextWeekStart, mode: 'update' });
+  await planWeek(transaction, { today, weekStart, mode });
+  const nextWeekMeals = await transaction.listRecords('meal', { fromDate: nextWeekStart });
+  if (nextWeekMeals.length > 0 || getWeekday(today) >= SATURDAY) {
+    await planWeek(transaction, { today, weekStart: nextWeekStart, mode });
   }
 }

@@ -1,16 +1,15 @@
 import { useEffect } from 'react';
-import { filter } from 'rxjs';
-import type { CommandContext, EntityType } from '@/database';
+import type { EntityType } from '@/database';
 import { useCommandContext } from '@/providers/DatabaseProvider';
 import { useToday } from '@/services/useNow';
 import { useIsPullSettled } from '@/sync/syncStore';
-import { updateMealPlan } from './commands';
+import { replaceConflictingMeals, updateMealPlan } from './commands';
 
-// Meals and targets are not inputs: phones with different catalogs would otherwise answer each other without end.
+// Meals and targets are not inputs: phones with different target rules would otherwise answer each other without end.
 const INPUT_ENTITY_TYPES: readonly EntityType[] = ['setting', 'allergy', 'bodyWeight', 'goal', 'excludedIngredient'];
 
-function runUpdate(context: CommandContext): void {
-  updateMealPlan(context).catch((error: unknown) => console.warn('updateMealPlan failed', error));
+function logFailure(error: unknown): void {
+  console.warn('updating the meal plan failed', error);
 }
 
 /** Keeps the meal plan current. It waits for the day's first pull, which can bring meals that another phone planned. */
@@ -20,13 +19,15 @@ export function useMealPlanUpdates(): void {
   const isPullSettled = useIsPullSettled();
 
   useEffect(() => {
-    if (isPullSettled) runUpdate(context);
-    const subscription = context.database.changes$
-      .pipe(
-        filter(({ origin }) => isPullSettled || origin === 'local'),
-        filter(({ entityTypes }) => INPUT_ENTITY_TYPES.some((entityType) => entityTypes.has(entityType))),
-      )
-      .subscribe(() => runUpdate(context));
+    if (isPullSettled) updateMealPlan(context).catch(logFailure);
+    const subscription = context.database.changes$.subscribe(({ origin, entityTypes }) => {
+      if (origin === 'remote' && !isPullSettled) return;
+      if (INPUT_ENTITY_TYPES.some((entityType) => entityTypes.has(entityType))) {
+        updateMealPlan(context).catch(logFailure);
+      } else if (origin === 'remote' && entityTypes.has('meal')) {
+        replaceConflictingMeals(context).catch(logFailure);
+      }
+    });
     return () => subscription.unsubscribe();
   }, [context, isPullSettled, today]);
 }

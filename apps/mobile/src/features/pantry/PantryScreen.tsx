@@ -19,7 +19,6 @@ import {
   Text,
   Touchable,
 } from '@/components';
-import { getWeekStart } from '@/domain/calendar';
 import { sortBy } from '@/domain/collections';
 import { sumFreeStock, type PantryStock } from '@/domain/nutrition/pantry';
 import { normalizeSearchText } from '@/domain/search';
@@ -27,7 +26,6 @@ import { SECTION_STYLES } from '@/features/nutrition/appearance';
 import { useFoodText } from '@/features/nutrition/foodText';
 import { RegenerateSheet } from '@/features/nutrition/WeekPlanning';
 import { useFormat } from '@/i18n/useFormat';
-import { useToday } from '@/services/useNow';
 import { chartColors, spacing } from '@/theme';
 import { IngredientPickerSheet } from './IngredientPickerSheet';
 import { getPantryItemName, parseProductParameters, type PantryDraft } from './pantryDraft';
@@ -108,7 +106,6 @@ function StockList({ stocks, onOpen }: { stocks: PantryStock[]; onOpen: (sheet: 
 
 export function PantryScreen(): ReactElement {
   const { t } = useTranslation('nutrition');
-  const today = useToday();
   const query = usePantry();
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const scannedDraft = parseProductParameters(useLocalSearchParams());
@@ -150,7 +147,7 @@ export function PantryScreen(): ReactElement {
       {openSheet?.name === 'item' && (
         <PantryItemSheet draft={openSheet.draft} stock={openSheet.stock} onClose={closeSheet} />
       )}
-      {openSheet?.name === 'regenerate' && <RegenerateSheet weekStart={getWeekStart(today)} onClose={closeSheet} />}
+      {openSheet?.name === 'regenerate' && <RegenerateSheet onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { toQueryContext } from '@/database';
 import { sumBy } from '@/domain/collections';
-import { regenerateWeek, saveMealContent, setMealEaten, updateMealPlan } from '@/features/nutrition/commands';
+import { regenerateMeals, saveMealContent, setMealEaten, updateMealPlan } from '@/features/nutrition/commands';
 import { moveCheckedToPantry, setLineChecked } from '@/features/shopping/commands';
 import { loadShoppingList } from '@/features/shopping/queries';
 import { createTestContext } from '@/testing/createTestContext';
@@ -55,8 +55,8 @@ it('returns the grams when a meal is marked as not eaten', async () => {
 it('keeps the stock when the week is regenerated twice', async () => {
   await addToPantry(context, RICE);
 
-  await regenerateWeek(context, MONDAY);
-  await regenerateWeek(context, MONDAY);
+  await regenerateMeals(context, MONDAY);
+  await regenerateMeals(context, MONDAY);
 
   expect(await loadTotalStock()).toBe(500);
 });
@@ -87,7 +87,7 @@ describe('with two items of one ingredient', () => {
 it('plans meals with a linked product and takes it off the shopping list', async () => {
   await addToPantry(context, RICE_PRODUCT);
 
-  await regenerateWeek(context, MONDAY);
+  await regenerateMeals(context, MONDAY);
 
   const { lines, coveredLines } = await loadShoppingList(toQueryContext(context), MONDAY);
   expect([...lines, ...coveredLines].find((line) => line.ingredient.id === 'white_rice').pantryGrams).toBe(500);

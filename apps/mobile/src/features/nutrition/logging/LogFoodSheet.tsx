@@ -18,7 +18,7 @@ import type { LoggableFood } from './loggableFood';
 const MAX_LOGGED_GRAMS = 5000;
 
 function RestrictionNotice({ food: { ingredient, source } }: { food: LoggableFood }): ReactElement | null {
-  const { t } = useTranslation(['nutrition', 'onboarding']);
+  const { t } = useTranslation(['nutrition', 'scanner']);
   const format = useFormat();
   const restrictions = useFoodRestrictions().data;
   if (!restrictions) return null;
@@ -29,7 +29,7 @@ function RestrictionNotice({ food: { ingredient, source } }: { food: LoggableFoo
   }
   const allergenNames = ingredient.allergens
     .filter((allergen) => allergies.includes(allergen))
-    .map((allergen) => allergen.replace('_', ' '));
+    .map((allergen) => t(`scanner:allergens.${allergen}`));
   if (allergenNames.length > 0) {
     return (
       <Notice

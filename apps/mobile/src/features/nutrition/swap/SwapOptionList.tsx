@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, DividedList, ListRow, SearchField, Text } from '@/components';
 import type { SwapOption } from '@/domain/nutrition/swap';
 import { usePantry } from '@/features/pantry/usePantry';
+import { capitalize } from '@/i18n/formatter';
 import { useFormat } from '@/i18n/useFormat';
 import { searchIngredients } from '../foodSearch';
 import { useFoodText } from '../foodText';
@@ -38,9 +39,11 @@ export function SwapOptionList({ options, onSelect }: SwapOptionListProps): Reac
 
   function describeOption(option: SwapOption): string {
     const changes = (['kcal', 'proteinG'] as const).map((macro) =>
-      t(`macroAmount.${macro}`, { amount: foodText.macroChange(macro, option.macroChange[macro]) }),
+      Math.round(Math.abs(option.macroChange[macro])) === 0
+        ? t(`swap.same.${macro}`)
+        : t(`macroAmount.${macro}`, { amount: foodText.macroChange(macro, option.macroChange[macro]) }),
     );
-    return [...(isInPantry(option) ? [t('inPantry')] : []), ...changes].join(' · ');
+    return capitalize([...(isInPantry(option) ? [t('inPantry')] : []), ...changes].join(' · '));
   }
 
   return (

@@ -6,13 +6,12 @@ import { z } from 'zod';
 import type { Weight } from '@/api/schema.gen';
 import { Button, FormField, Sheet } from '@/components';
 import { convertWeight } from '@/domain/units';
+import { BODY_WEIGHT_RANGES } from '@/features/onboarding/fields/bodyValues';
 import { createNumberSchema } from '@/i18n/numberSchema';
 import { useFormat } from '@/i18n/useFormat';
 import { useCommand } from '@/providers/useCommand';
 import { showToast } from '@/store/toastStore';
 import { logBodyWeight } from '../commands';
-
-const BODY_WEIGHT_RANGES = { kg: { minimum: 30, maximum: 300 }, lb: { minimum: 66, maximum: 660 } };
 
 interface BodyWeightSheetProps {
   latestWeight: Weight | undefined;

@@ -63,6 +63,7 @@ export const nutrition = {
     following: 'Following week',
     regenerate: 'Regenerate this week',
     regenerateTitle: 'Regenerate {{week}}?',
+    regenerateAllTitle: 'Regenerate your upcoming meals?',
     regenerateMessage:
       'Upcoming meals are replaced, including your swaps, and your pantry is used first. Meals you’ve eaten stay.',
     regenerateConfirm: 'Regenerate meals',
@@ -83,9 +84,9 @@ export const nutrition = {
     eatingOut: 'Eating out',
     otherFoods: 'Also eaten',
     deviationTitle: 'These meals are off your targets',
-    shortfall: '{{amount}} short',
-    excess: '{{amount}} over',
-    deviationMessage: 'They are {{deviations}}. Edit an amount or replace a meal to get closer.',
+    shortfall: 'Short by {{amounts}}.',
+    excess: 'Over by {{amounts}}.',
+    deviationAdvice: 'Edit an amount or replace a meal to get closer.',
     pastEmptyTitle: 'No meals that day',
     pastEmptyMessage: 'You can still log what you ate.',
     noTargetTitle: 'Your targets come first',
@@ -124,6 +125,10 @@ export const nutrition = {
     heading: {
       proteinG: 'Swap for the same protein',
       kcal: 'Swap for the same energy',
+    },
+    same: {
+      kcal: 'same energy',
+      proteinG: 'same protein',
     },
     search: 'Search swaps',
     none: 'Nothing else in this group fits your diet and allergies.',

@@ -65,6 +65,7 @@ export const nutrition: typeof english = {
     following: 'Semana siguiente',
     regenerate: 'Regenerar esta semana',
     regenerateTitle: '¿Regenerar la semana del {{week}}?',
+    regenerateAllTitle: '¿Regenerar tus próximas comidas?',
     regenerateMessage:
       'Se sustituyen las próximas comidas, con tus cambios, y se usa primero tu despensa. Lo que ya has comido se queda.',
     regenerateConfirm: 'Regenerar comidas',
@@ -85,9 +86,9 @@ export const nutrition: typeof english = {
     eatingOut: 'Comer fuera',
     otherFoods: 'También has comido',
     deviationTitle: 'Estas comidas se alejan de tus objetivos',
-    shortfall: 'faltan {{amount}}',
-    excess: 'sobran {{amount}}',
-    deviationMessage: 'En total, {{deviations}}. Cambia una cantidad o sustituye una comida para acercarte.',
+    shortfall: 'Faltan {{amounts}}.',
+    excess: 'Sobran {{amounts}}.',
+    deviationAdvice: 'Cambia una cantidad o sustituye una comida para acercarte.',
     pastEmptyTitle: 'Sin comidas ese día',
     pastEmptyMessage: 'Todavía puedes registrar lo que comiste.',
     noTargetTitle: 'Primero, tus objetivos',
@@ -126,6 +127,10 @@ export const nutrition: typeof english = {
     heading: {
       proteinG: 'Cambiar por la misma proteína',
       kcal: 'Cambiar por la misma energía',
+    },
+    same: {
+      kcal: 'misma energía',
+      proteinG: 'misma proteína',
     },
     search: 'Buscar un cambio',
     none: 'Nada más de este grupo encaja con tu dieta y tus alergias.',
