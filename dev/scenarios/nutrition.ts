@@ -1,5 +1,11 @@
 import type { Settings } from '@/api/schema.gen';
-import { logEatenFood, saveMealContent, setMealEaten, updateMealPlan } from '@/features/nutrition/commands';
+import {
+  logEatenFood,
+  regenerateMeals,
+  saveMealContent,
+  setMealEaten,
+  updateMealPlan,
+} from '@/features/nutrition/commands';
 import { addToPantry } from '@/features/pantry/commands';
 import type { TestContext } from '@/testing/createTestContext';
 import { CHICKEN_BOWL_ITEMS } from '@/testing/nutritionFixtures';
@@ -17,6 +23,10 @@ async function runNutritionWeek(context: TestContext, settings?: unknown): Promi
   await addToPantry(context, { ingredientId: null, product: { name: 'Gazpacho', allergens: [] }, quantityG: 1000 });
   await updateMealPlan(context);
   await saveMealContent(context, { date: MONDAY, slot: 'dinner', recipeId: 'rice_bowl', items: CHICKEN_BOWL_ITEMS });
+  // Regenerating keeps an eaten meal, so the day's other meals are sized around this dinner.
+  await setMealEaten(context, { date: MONDAY, slot: 'dinner', isEaten: true });
+  await regenerateMeals(context, MONDAY);
+  await setMealEaten(context, { date: MONDAY, slot: 'dinner', isEaten: false });
   context.clock.setDate(MONDAY, 15);
   await setMealEaten(context, { date: MONDAY, slot: 'breakfast', isEaten: true });
   await setMealEaten(context, { date: MONDAY, slot: 'lunch', isEaten: true });

@@ -16,7 +16,7 @@ export class Phone {
 
   constructor(
     readonly page: Page,
-    private readonly language: string,
+    readonly language: string,
   ) {
     this.t = i18n.cloneInstance({ lng: language, initAsync: false }).t;
   }

@@ -1,11 +1,11 @@
 import type { Locator } from '@playwright/test';
 import { FOOD_CATALOG } from '@/catalog/foodCatalog';
+import type { Language } from '@/domain/localizedText';
 import { requireIngredient } from '@/domain/nutrition/food';
 import type { Phone } from './Phone';
 
 export function getIngredientName(phone: Phone, ingredientId: string): string {
-  const language = phone.t('nutrition:title') === 'Nutrition' ? 'en' : 'es';
-  return requireIngredient(FOOD_CATALOG, ingredientId).name[language];
+  return requireIngredient(FOOD_CATALOG, ingredientId).name[phone.language as Language];
 }
 
 export function getMealCard(phone: Phone, slot: string): Locator {

@@ -1,6 +1,6 @@
+import { capitalize } from '@/domain/localizedText';
 import type { FoodCatalog, Ingredient } from '@/domain/nutrition/food';
 import { scaleMacros } from '@/domain/nutrition/macros';
-import { capitalize } from '@/domain/nutrition/recipeText';
 import { INGREDIENT_TABLES } from './ingredients';
 import type { IngredientTable } from './ingredients/ingredientTable';
 import { USDA_MACROS_BY_ID } from './ingredients/usdaMacros.gen';
@@ -20,7 +20,7 @@ function buildIngredients({ rows, ...sharedTraits }: IngredientTable): Ingredien
     const traits = { ...sharedTraits, ...traitOverrides };
     const [minimum, typical, maximum, step] = traits.portion;
     const usdaMacros = USDA_MACROS_BY_ID[usdaId];
-    if (!usdaMacros) throw new Error(`No macros for usdaId "${usdaId}"; run the generate:foods script`);
+    if (!usdaMacros) throw new Error(`No macros for usdaId "${usdaId}"; run tools/catalogs/foods/main.ts`);
     return {
       id,
       name: { en: capitalize(englishName), es: capitalize(spanishName) },

@@ -3,7 +3,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 import { es } from 'date-fns/locale/es';
 import type { UnitSystem, Weight } from '@/api/schema.gen';
 import { toLocalInstant, type CalendarDate } from '@/domain/calendar';
-import type { Language, LocalizedText } from '@/domain/localizedText';
+import { capitalize, type Language, type LocalizedText } from '@/domain/localizedText';
 import { convertWeight, getMetersPerDistanceUnit, getWeightUnit, type WeightUnit } from '@/domain/units';
 
 const DATE_LOCALES = { en: enGB, es };
@@ -29,9 +29,7 @@ type DateStyle = keyof typeof DATE_PATTERNS;
 // Keeps a number and its unit on one line.
 const NO_BREAK_SPACE = '\u00a0';
 
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
+export { capitalize };
 
 /** Turns values into text in one language and unit system. Each method is named after what it formats. */
 export class Formatter {

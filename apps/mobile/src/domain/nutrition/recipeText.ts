@@ -1,15 +1,11 @@
 import type { MealItem } from '@/api/schema.gen';
-import type { Language, LocalizedText } from '../localizedText';
+import { capitalize, type Language, type LocalizedText } from '../localizedText';
 import { requireIngredient, type FoodCatalog } from './food';
 import type { MealContent } from './meal';
 
 // Recipe text names ingredients by role, so it stays true after a swap:
 // {protein} is the first protein, {protein2} the second, and {vegetables} lists every vegetable.
 const PLACEHOLDER_PATTERN = /\{([a-z]+?)(s|\d)?\}/g;
-
-export function capitalize(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
 
 function fillPlaceholders(text: string, meal: MealContent, formatItems: (items: MealItem[]) => string): string {
   return text.replace(PLACEHOLDER_PATTERN, (_, role: string, suffix: string | undefined) => {

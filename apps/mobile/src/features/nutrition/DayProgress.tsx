@@ -1,20 +1,30 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Macros } from '@/api/schema.gen';
 import { Column, Meter, ProgressRing, Row, Text } from '@/components';
 import { useFormat } from '@/i18n/useFormat';
 import { chartColors } from '@/theme';
 import { NUTRIENT_COLORS, NUTRIENT_KEYS } from './appearance';
 
+const NARROW_SCREEN_WIDTH = 360;
+/** Leaves each meter the width for its label and value on one line. */
+const NARROW_RING = { size: 98, strokeWidth: 9 };
+
 /** The energy that is left, and each macro eaten against its target. */
 export function DayProgress({ eaten, target }: { eaten: Macros; target: Macros }): ReactElement {
   const { t } = useTranslation('nutrition');
   const format = useFormat();
   const remainingKcal = Math.round(target.kcal - eaten.kcal);
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
-    <Row gap="lg">
-      <ProgressRing fraction={eaten.kcal / target.kcal} gradient={[chartColors.taper, chartColors.lime]}>
-        <Text variant="metric" maxFontSizeMultiplier={1.2} testID="remaining-kcal">
+    <Row gap={isNarrow ? 'md' : 'lg'}>
+      <ProgressRing
+        {...(isNarrow && NARROW_RING)}
+        fraction={eaten.kcal / target.kcal}
+        gradient={[chartColors.taper, chartColors.lime]}
+      >
+        <Text variant={isNarrow ? 'heading' : 'metric'} maxFontSizeMultiplier={1.2} testID="remaining-kcal">
           {format.number(Math.abs(remainingKcal))}
         </Text>
         <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.1}>

@@ -80,7 +80,7 @@ export function MealItemList({ meal, hasMeasures }: { meal: MealView; hasMeasure
 const styles = StyleSheet.create({
   row: {
     minHeight: MIN_TOUCH_SIZE,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -78,7 +78,7 @@ export const nutrition: typeof english = {
   day: {
     scan: 'Escanear comida',
     logFood: 'Registrar alimento',
-    kcalLeft: 'kcal restantes',
+    kcalLeft: 'kcal libres',
     kcalOver: 'kcal de más',
     planned: 'Previsto: {{planned}} de {{target}}',
     targets: 'Objetivos',
