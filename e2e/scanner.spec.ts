@@ -66,6 +66,27 @@ test('a label entered offline reaches another user after reconnecting', async ({
   await expect(otherPhone.getText('May contain peanuts')).toBeVisible();
 });
 
+test('an unknown product is entered per serving, corrected, deleted and restored', async ({ phone }) => {
+  await phone.loadScenario('freshStrength');
+  await scanBarcode(phone, createUnknownBarcode());
+  await fillLabel(phone, { name: 'Muesli', energy: '360' });
+  await phone.page.getByRole('radio', { name: 'Per serving' }).click();
+  await phone.page.getByRole('textbox', { name: 'Serving size' }).fill('90');
+  await phone.tap('Save and see the verdict');
+
+  await phone.tap('Correct the label');
+  const energyField = phone.page.getByRole('textbox', { name: 'Energy' });
+  await expect(energyField).toHaveValue('400');
+  await energyField.fill('500');
+  await phone.tap('Save and see the verdict');
+  await expect(phone.getText(/^450$/)).toBeVisible();
+
+  await phone.tap('Delete scan');
+  await phone.tap('Undo');
+  await phone.tap('Scan history');
+  await expect(phone.getText(/450.kcal/)).toBeVisible();
+});
+
 test('a photo taken offline survives a restart, and its candidates arrive after reconnecting', async ({ phone }) => {
   await phone.loadScenario('freshStrength');
   await answerPhotosWith(phone, { Paella: 0.55, Risotto: 0.2, Jambalaya: 0.1 });

@@ -6,6 +6,7 @@ test('eating out', async ({ phone }) => {
   await phone.capture('eating-out');
   await phone.tap(phone.t('eatingOut:types.mexican'));
   await phone.page.getByTestId('order').nth(1).getByRole('button').click();
+  await phone.getText(phone.t('eatingOut:logged')).waitFor();
   await phone.capture('eating-out-orders');
   await phone.navigate('/eating-out/burger');
   await phone.capture('eating-out-conflicts');

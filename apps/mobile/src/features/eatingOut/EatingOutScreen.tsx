@@ -21,7 +21,14 @@ import { useLocalQuery } from '@/providers/useLocalQuery';
 import type { Tone } from '@/theme';
 import { loadEatingOutOverview } from './queries';
 
-const RESTAURANT_STYLES: Record<RestaurantType, { name: IconName; tone: Tone }> = {
+interface TileProps {
+  icon: { name: IconName; tone: Tone };
+  title: string;
+  subtitle: string;
+  path: string;
+}
+
+const RESTAURANT_ICONS: Record<RestaurantType, TileProps['icon']> = {
   daily_special: { name: 'restaurant', tone: 'nutrition' },
   tapas: { name: 'wine', tone: 'recovery' },
   italian: { name: 'pizza', tone: 'effort' },
@@ -34,6 +41,20 @@ const RESTAURANT_STYLES: Record<RestaurantType, { name: IconName; tone: Tone }> 
   middle_eastern: { name: 'bonfire', tone: 'effort' },
   cafe: { name: 'cafe', tone: 'recovery' },
 };
+
+function Tile({ icon, title, subtitle, path }: TileProps): ReactElement {
+  return (
+    <Card style={styles.tile} onPress={() => router.push(path)}>
+      <IconTile {...icon} />
+      <Column gap="none">
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="secondary">
+          {subtitle}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
 
 export function EatingOutScreen(): ReactElement {
   const { t } = useTranslation('eatingOut');
@@ -50,20 +71,20 @@ export function EatingOutScreen(): ReactElement {
               <SectionHeader title={t('question')} />
               <Row isWrapping gap="md" align="stretch">
                 {overview.restaurants.map(({ restaurantType, suggestionCount }) => (
-                  <Card
+                  <Tile
                     key={restaurantType}
-                    style={styles.tile}
-                    onPress={() => router.push(`/eating-out/${restaurantType}`)}
-                  >
-                    <IconTile {...RESTAURANT_STYLES[restaurantType]} />
-                    <Column gap="none">
-                      <Text variant="label">{t(`types.${restaurantType}`)}</Text>
-                      <Text variant="caption" color="secondary">
-                        {t('orderCount', { count: suggestionCount })}
-                      </Text>
-                    </Column>
-                  </Card>
+                    icon={RESTAURANT_ICONS[restaurantType]}
+                    title={t(`types.${restaurantType}`)}
+                    subtitle={t('orderCount', { count: suggestionCount })}
+                    path={`/eating-out/${restaurantType}`}
+                  />
                 ))}
+                <Tile
+                  icon={{ name: 'search', tone: 'neutral' }}
+                  title={t('elsewhere')}
+                  subtitle={t('elsewhereHint')}
+                  path="/food-search"
+                />
               </Row>
             </>
           ) : (

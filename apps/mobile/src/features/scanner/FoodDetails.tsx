@@ -24,7 +24,7 @@ function Detail({ title, text }: { title: string; text: string | undefined }): R
 }
 
 /** What is known about the food, the way to correct it, and the credit for its source. */
-export function FoodDetails({ view: { scan, food, jpegBase64 } }: { view: ScanView }): ReactElement {
+export function FoodDetails({ view: { scan, food } }: { view: ScanView }): ReactElement {
   const { t } = useTranslation('scanner');
   const format = useFormat();
   const { product, dish } = food;
@@ -54,10 +54,6 @@ export function FoodDetails({ view: { scan, food, jpegBase64 } }: { view: ScanVi
           <Detail
             title={t('result.usuallyContains')}
             text={listAllergens(dish.allergens) || t('result.noUsualAllergens')}
-          />
-          <LinkButton
-            label={t('result.otherDish')}
-            onPress={() => router.push(jpegBase64 ? `/scanner/photo/${scan.id}?isCorrection=true` : '/food-search')}
           />
         </Card>
       )}

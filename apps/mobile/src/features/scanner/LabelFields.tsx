@@ -37,8 +37,8 @@ function FieldGroup({ title, hint, children }: { title: string; hint?: string; c
 
 export function NutritionFields({ control }: FieldsProps): ReactElement {
   const { t } = useTranslation('scanner');
-  const basis = useController({ control, name: 'basis' }).field;
-  const energyUnit = useController({ control, name: 'energyUnit' }).field;
+  const basis = useController({ control, name: 'basis', rules: { deps: ['servingG', 'energy', 'proteinG'] } }).field;
+  const energyUnit = useController({ control, name: 'energyUnit', rules: { deps: 'energy' } }).field;
   return (
     <FieldGroup title={t('label.nutrition')} hint={t('label.nutritionHint')}>
       <>

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import type { Product } from '@/api/schema.gen';
 import {
   Button,
@@ -45,8 +46,16 @@ export function LabelForm({ barcode, correction, isUnknownToServer }: LabelFormP
     resolver: zodResolver(createLabelSchema(format)),
     defaultValues: toLabelValues(correction?.product ?? null, format),
   });
-  const submit = handleSubmit((label) => save.run({ scanId, barcode, label }, () => setIsSaved(true)));
+  const scrollRef = useRef<ScrollView>(null);
   const isCorrection = correction !== undefined;
+
+  function submit(): void {
+    void handleSubmit(
+      (label) => save.run({ scanId, barcode, label }, () => setIsSaved(true)),
+      // Every field that can be refused is near the top.
+      () => scrollRef.current?.scrollTo({ y: 0 }),
+    )();
+  }
 
   // Leaving waits for the render that lifts the guard.
   useEffect(() => {
@@ -57,11 +66,12 @@ export function LabelForm({ barcode, correction, isUnknownToServer }: LabelFormP
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<NavigationHeader title={t(isCorrection ? 'label.correctTitle' : 'label.title')} subtitle={barcode} />}
       footer={
         <>
           <FieldError message={Object.keys(formState.errors).length > 0 ? t('label.checkFields') : undefined} />
-          <Button label={t('label.save')} isLoading={save.isRunning} onPress={() => void submit()} />
+          <Button label={t('label.save')} isLoading={save.isRunning} onPress={submit} />
         </>
       }
     >

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { radius } from '@/theme';
 
-export function PhotoImage({ jpegBase64 }: { jpegBase64: string }): ReactElement {
+export function PhotoImage({ jpegBase64, isLarge }: { jpegBase64: string; isLarge?: boolean }): ReactElement {
   const { t } = useTranslation('scanner');
   return (
     <Image
@@ -11,7 +11,7 @@ export function PhotoImage({ jpegBase64 }: { jpegBase64: string }): ReactElement
       accessibilityLabel={t('photo.image')}
       // A copy in the disk cache would survive the deletion of the account.
       cachePolicy="none"
-      style={{ aspectRatio: 16 / 9, borderRadius: radius.card }}
+      style={{ aspectRatio: isLarge ? 1.15 : 16 / 9, borderRadius: radius.card }}
     />
   );
 }

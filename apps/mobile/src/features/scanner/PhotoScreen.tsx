@@ -6,7 +6,6 @@ import type { DishCandidate } from '@/api/schema.gen';
 import {
   Button,
   Card,
-  IconButton,
   ListCard,
   ListRow,
   navigateBack,
@@ -24,7 +23,8 @@ import { useCommand } from '@/providers/useCommand';
 import { useLocalQuery } from '@/providers/useLocalQuery';
 import { useIsOnline } from '@/services/useIsOnline';
 import { useTheme } from '@/theme';
-import { deleteScan, requeuePhoto, saveScan } from './commands';
+import { requeuePhoto, saveScan } from './commands';
+import { DeleteScanButton } from './DeleteScanButton';
 import { PhotoImage } from './PhotoImage';
 import { isWaitingForServer, type ScanPhoto } from './photos';
 import { loadPhotoView } from './queries';
@@ -79,25 +79,14 @@ export function PhotoScreen(): ReactElement {
   const isOnline = useIsOnline();
   const query = useLocalQuery(['photoView', photoId], (context) => loadPhotoView(context, photoId));
   const requeue = useCommand(requeuePhoto);
-  const remove = useCommand(deleteScan);
 
   if (query.data === null) return <NotFoundScreen />;
   if (query.data?.hasScan && !isCorrection) return <Redirect href={`/scanner/result/${photoId}`} />;
   const state = query.data && getPhotoState(query.data.photo, isOnline);
 
-  function deletePhoto(): void {
-    navigateBack();
-    remove.run(photoId);
-  }
-
   return (
     <Screen
-      header={
-        <NavigationHeader
-          title={t('modes.photo')}
-          action={!isCorrection && <IconButton icon="trash-outline" label={t('photo.delete')} onPress={deletePhoto} />}
-        />
-      }
+      header={<NavigationHeader title={t('modes.photo')} action={!isCorrection && <DeleteScanButton id={photoId} />} />}
       footer={
         <>
           <SearchButton variant={state === 'choose' || state === 'queued' ? 'surface' : 'primary'} />
@@ -115,7 +104,7 @@ export function PhotoScreen(): ReactElement {
           view &&
           state && (
             <>
-              {view.jpegBase64 && <PhotoImage jpegBase64={view.jpegBase64} />}
+              {view.jpegBase64 && <PhotoImage jpegBase64={view.jpegBase64} isLarge={state !== 'choose'} />}
               <PageTitle title={t(`photo.states.${state}.title`)} subtitle={t(`photo.states.${state}.message`)} />
               {state === 'choose' && (
                 <CandidateList photo={view.photo} onChosen={() => isCorrection && navigateBack()} />

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { allergenValues } from '@/api/schema.gen';
 import {
   Button,
-  IconButton,
-  navigateBack,
   NavigationHeader,
   PageTitle,
   playSuccessHaptic,
+  LinkButton,
   QueryView,
+  Row,
   Screen,
 } from '@/components';
 import { listProductAllergens } from '@/domain/scanner/verdict';
@@ -23,7 +23,9 @@ import { useCommand } from '@/providers/useCommand';
 import { useLocalQuery } from '@/providers/useLocalQuery';
 import { useIsOnline } from '@/services/useIsOnline';
 import { showToast } from '@/store/toastStore';
-import { deleteScan, logScan, refreshScan, restoreScan } from './commands';
+import { spacing } from '@/theme';
+import { logScan, refreshScan } from './commands';
+import { DeleteScanButton } from './DeleteScanButton';
 import { FoodDetails } from './FoodDetails';
 import { PhotoImage } from './PhotoImage';
 import { loadScanView, type ScanView } from './queries';
@@ -57,6 +59,22 @@ function openPantry({ product, dish }: ScannedFood, productName: string, grams: 
   });
 }
 
+/** `photoId` is null on a phone that does not have the photo and its candidates. */
+function OtherDishLinks({ photoId }: { photoId: string | null }): ReactElement {
+  const { t } = useTranslation('scanner');
+  return (
+    <Row gap="lg" isWrapping style={{ paddingHorizontal: spacing.xs }}>
+      {photoId && (
+        <LinkButton
+          label={t('result.otherDish')}
+          onPress={() => router.push(`/scanner/photo/${photoId}?isCorrection=true`)}
+        />
+      )}
+      <LinkButton label={t('search')} onPress={() => router.push('/food-search')} />
+    </Row>
+  );
+}
+
 function ScanResult({ view }: { view: ScanView }): ReactElement {
   const { t } = useTranslation('scanner');
   const format = useFormat();
@@ -64,8 +82,7 @@ function ScanResult({ view }: { view: ScanView }): ReactElement {
   const [gramsText, setGramsText] = useState(format.inputNumber(scan.grams));
   const log = useCommand(logScan);
   const undoLog = useCommand(deleteEatenFood);
-  const remove = useCommand(deleteScan);
-  const restore = useCommand(restoreScan);
+
   useProductRefresh(scan.id, food.product?.barcode);
 
   const parsedGrams = createNumberSchema(format, { minimum: 0.1, maximum: MAX_GRAMS }).safeParse(gramsText);
@@ -85,18 +102,13 @@ function ScanResult({ view }: { view: ScanView }): ReactElement {
     });
   }
 
-  function deleteWithUndo(): void {
-    navigateBack();
-    remove.run(scan.id, () => showToast({ message: t('result.deleted'), onUndo: () => restore.run(scan) }));
-  }
-
   return (
     <Screen
       header={
         <NavigationHeader
           title={t(`modes.${scan.mode}`)}
           subtitle={food.product?.barcode}
-          action={<IconButton icon="trash-outline" label={t('result.delete')} onPress={deleteWithUndo} />}
+          action={<DeleteScanButton id={scan.id} />}
         />
       }
       footer={
@@ -122,6 +134,7 @@ function ScanResult({ view }: { view: ScanView }): ReactElement {
     >
       {jpegBase64 && <PhotoImage jpegBase64={jpegBase64} />}
       <PageTitle title={name} subtitle={food.product ? food.product.brand : t('result.estimate')} />
+      {food.dish && <OtherDishLinks photoId={jpegBase64 ? scan.id : null} />}
       <VerdictCard {...assessment} />
       {macros && (
         <ServingCard

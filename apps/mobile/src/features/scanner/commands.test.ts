@@ -5,7 +5,7 @@ import { createRandomId } from '@/domain/recordId';
 import { writeAllergies } from '@/features/profile/commands';
 import { createTestContext, type TestContext } from '@/testing/createTestContext';
 import { createTestPlan } from '@/testing/trainingDriver';
-import { deleteScan, logScan, queuePhoto, refreshScan, saveLabel, scanBarcode } from './commands';
+import { deleteScan, logScan, queuePhoto, refreshScan, restoreScan, saveLabel, scanBarcode } from './commands';
 import { loadJpegBase64, loadPhoto, loadPhotos } from './photos';
 import { loadProduct, refreshStaleProducts, uploadQueuedLabels } from './products';
 import { loadScanView } from './queries';
@@ -193,6 +193,12 @@ describe('photos', () => {
     await deleteScan(context, photoId);
 
     expect(await loadJpegBase64(context.database, photoId)).toBeNull();
+  });
+
+  it('restores a deleted photo on undo', async () => {
+    await restoreScan(context, await deleteScan(context, photoId));
+
+    expect(await loadJpegBase64(context.database, photoId)).toBe(JPEG_BASE64);
   });
 
   it('keeps 30 photos, and any older one that still waits for the server', async () => {

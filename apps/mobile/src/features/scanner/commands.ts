@@ -5,7 +5,7 @@ import { toQueryContext, type CommandContext, type Transaction } from '@/databas
 import type { Language } from '@/domain/localizedText';
 import { createRandomId } from '@/domain/recordId';
 import { logEatenFood } from '@/features/nutrition/commands';
-import { addPhoto, removePhoto, updatePhoto } from './photos';
+import { addPhoto, loadJpegBase64, loadPhoto, removePhoto, updatePhoto, type ScanPhoto } from './photos';
 import { fetchProduct, loadProduct, writeUserLabel } from './products';
 import { getEatenFoodId, loadScanCriteria, loadScanView } from './queries';
 import { assessServing, getFoodName, getServingGrams, type ScannedFood } from './scannedFood';
@@ -91,16 +91,31 @@ export async function logScan(
   return logEatenFood(context, { id, name: getFoodName(input.food)[language], source: mode, grams, macros });
 }
 
+interface DeletedScan {
+  scan: ScanResult | null;
+  photo: ScanPhoto | null;
+  jpegBase64: string | null;
+}
+
 /** Deletes a scan and its photo, or a photo that has no scan yet. Food that was logged from it stays logged. */
-export function deleteScan({ database }: CommandContext, id: string): Promise<void> {
+export function deleteScan({ database }: CommandContext, id: string): Promise<DeletedScan> {
   return database.runTransaction(async (transaction) => {
+    const deleted = {
+      scan: await transaction.getRecord('scanResult', id),
+      photo: await loadPhoto(transaction, id),
+      jpegBase64: await loadJpegBase64(transaction, id),
+    };
     await transaction.deleteRecord('scanResult', id);
     await removePhoto(transaction, id);
+    return deleted;
   });
 }
 
-export async function restoreScan({ database }: CommandContext, scan: ScanResult): Promise<void> {
-  await database.runTransaction((transaction) => transaction.saveRecord('scanResult', scan));
+export function restoreScan({ database }: CommandContext, { scan, photo, jpegBase64 }: DeletedScan): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    if (scan) await transaction.saveRecord('scanResult', scan);
+    if (photo && jpegBase64) await addPhoto(transaction, photo, jpegBase64);
+  });
 }
 
 /** Stores a photo for recognition, and returns its id. */

@@ -18,6 +18,8 @@ export const eatingOut = {
     middle_eastern: 'Middle Eastern',
     cafe: 'Café',
   },
+  elsewhere: 'Somewhere else',
+  elsewhereHint: 'Search for a food',
   bestFit: 'Best fit',
   portion: 'About {{grams}}',
   log: 'Log {{name}}',

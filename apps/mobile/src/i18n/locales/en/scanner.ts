@@ -98,7 +98,6 @@ export const scanner = {
   },
   photo: {
     image: 'Your photo of the dish',
-    delete: 'Delete photo',
     retake: 'Take another photo',
     serving: '{{kcal}} in {{grams}}',
     confidence: '{{percent}}%',

@@ -20,6 +20,8 @@ export const eatingOut: typeof english = {
     middle_eastern: 'Árabe y turco',
     cafe: 'Cafetería',
   },
+  elsewhere: 'En otro sitio',
+  elsewhereHint: 'Busca un alimento',
   bestFit: 'La mejor opción',
   portion: 'Unos {{grams}}',
   log: 'Anotar {{name}}',

@@ -100,7 +100,6 @@ export const scanner: typeof english = {
   },
   photo: {
     image: 'Tu foto del plato',
-    delete: 'Eliminar foto',
     retake: 'Hacer otra foto',
     serving: '{{kcal}} en {{grams}}',
     confidence: '{{percent}} %',
