@@ -2,10 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Adjustment } from '@/api/schema.gen';
-import { ListCard, ListRow, Notice } from '@/components';
+import { ListCard, ListRow } from '@/components';
 import type { PlanView } from '@/domain/adaptation/planView';
 import { XP_PER_CHECK_IN } from '@/domain/progress/level';
 import { AdjustmentRow } from '@/features/adjustments/AdjustmentRow';
+import { PlanNotices } from '@/features/plan/PlanNotices';
 import { RestrictionNotice } from '@/features/training/RestrictionNotice';
 import { useToday } from '@/services/useNow';
 import { findUnratedSession } from './todayState';
@@ -19,7 +20,8 @@ export function TodayNotices({
   latestChange: Adjustment | null;
 }): ReactElement {
   const { t } = useTranslation(['today', 'training']);
-  const unratedSession = findUnratedSession(plan, useToday());
+  const today = useToday();
+  const unratedSession = findUnratedSession(plan, today);
   return (
     <>
       {unratedSession && (
@@ -41,16 +43,11 @@ export function TodayNotices({
           <AdjustmentRow adjustment={latestChange} />
         </ListCard>
       )}
-      {plan.restrictions.map((restriction) => (
-        <RestrictionNotice key={restriction.area} restriction={restriction} />
-      ))}
-      {plan.suggestion && (
-        <Notice
-          tone="effort"
-          icon="calendar"
-          message={t(`suggestion.${plan.suggestion}`)}
-          action={{ label: t('suggestion.action'), onPress: () => router.push('/goal/edit') }}
-        />
+      {/* The main card already presents a pause and the goal date, which PlanNotices would repeat. */}
+      {plan.currentPause || today >= plan.goal.targetDate ? (
+        plan.restrictions.map((restriction) => <RestrictionNotice key={restriction.area} restriction={restriction} />)
+      ) : (
+        <PlanNotices plan={plan} />
       )}
     </>
   );

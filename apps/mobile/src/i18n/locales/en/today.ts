@@ -67,12 +67,6 @@ export const today = {
     title: 'How did your session feel?',
     subtitle: '{{session}} · 20 seconds · +{{xp}} XP',
   },
-  suggestion: {
-    pause_or_later_date:
-      'Two weeks in a row had to be lightened. A short pause or a later goal date may serve you better.',
-    later_date: 'After a long break, a later goal date gives you time to build back up.',
-    action: 'Change the goal date',
-  },
   reportPain: {
     title: 'Something hurts',
     subtitle: 'Swap the exercises that stress it',

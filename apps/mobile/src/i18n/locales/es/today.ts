@@ -69,12 +69,6 @@ export const today: typeof english = {
     title: '¿Cómo te sentó la sesión?',
     subtitle: '{{session}} · 20 segundos · +{{xp}} XP',
   },
-  suggestion: {
-    pause_or_later_date:
-      'Ha habido que aligerar dos semanas seguidas. Una pausa corta o una fecha más lejana pueden sentarte mejor.',
-    later_date: 'Tras un parón largo, una fecha más lejana te da tiempo para recuperar la forma.',
-    action: 'Cambiar la fecha',
-  },
   reportPain: {
     title: 'Me duele algo',
     subtitle: 'Cambia los ejercicios que cargan esa zona',
