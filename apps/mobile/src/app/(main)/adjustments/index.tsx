@@ -1,0 +1,1 @@
+export { AdjustmentLogScreen as default } from '@/features/adjustments/AdjustmentLogScreen';

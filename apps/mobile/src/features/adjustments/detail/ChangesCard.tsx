@@ -1,0 +1,118 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { Adjustment, VolumeComparison } from '@/api/schema.gen';
+import { Column, LinkButton, ProgressBar, Row, Text } from '@/components';
+import type { PlanSession } from '@/domain/adaptation/planView';
+import { useFormat } from '@/i18n/useFormat';
+import { chartColors, spacing } from '@/theme';
+import { listLoadLines, listSessionChanges, type ChangeLine, type SessionChanges } from '../wording/changeList';
+import { compareVolumes, type Comparison } from '../wording/changes';
+import { createWordingContext } from '../wording/context';
+import { DetailCard } from './DetailCard';
+
+/** A swap for the rest of the plan can change a hundred sessions. */
+const COLLAPSED_SESSION_COUNT = 7;
+
+function ComparisonText({ before, after, isSmall }: Comparison & { isSmall?: boolean }): ReactElement {
+  return (
+    <Text variant={isSmall ? 'caption' : 'body'} color="secondary" isTabular style={styles.shrinking}>
+      {before === after ? null : `${before} → `}
+      <Text variant={isSmall ? 'label' : 'bodyStrong'}>{after}</Text>
+    </Text>
+  );
+}
+
+function LineView({ line, isSmall }: { line: ChangeLine; isSmall?: boolean }): ReactElement {
+  return (
+    <Column gap="none">
+      <Row justify="space-between" isWrapping style={styles.line}>
+        {line.label ? (
+          <Text variant={isSmall ? 'caption' : 'body'} style={styles.shrinking}>
+            {line.label}
+          </Text>
+        ) : null}
+        <ComparisonText before={line.before} after={line.after} isSmall={isSmall} />
+      </Row>
+      {line.note ? (
+        <Text variant="caption" color="secondary">
+          {line.note}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+function SessionView({ session, isExpanded }: { session: SessionChanges; isExpanded: boolean }): ReactElement {
+  const lines = isExpanded ? [...session.lines, ...session.setCountLines] : session.lines;
+  return (
+    <Column gap="xs">
+      <Row justify="space-between" align="flex-start">
+        <Text isFlexible>{session.label}</Text>
+        {session.setCount && <ComparisonText {...session.setCount} />}
+      </Row>
+      {lines.length > 0 && (
+        <Column gap="xs" style={styles.nested}>
+          {lines.map((line, index) => (
+            <LineView key={index} line={line} isSmall />
+          ))}
+        </Column>
+      )}
+    </Column>
+  );
+}
+
+function getKeptFraction({ setCountBefore, setCountAfter, minutesBefore, minutesAfter }: VolumeComparison): number {
+  return setCountAfter < setCountBefore ? setCountAfter / setCountBefore : minutesAfter / minutesBefore;
+}
+
+interface ChangesCardProps {
+  adjustment: Adjustment;
+  sessions: readonly PlanSession[];
+}
+
+/** Shows before and after per session and exercise. It renders nothing for an entry without such changes. */
+export function ChangesCard({ adjustment, sessions }: ChangesCardProps): ReactElement | null {
+  const { t } = useTranslation('adjustments');
+  const context = createWordingContext(useFormat());
+  const [isExpanded, setIsExpanded] = useState(false);
+  const sessionChanges = listSessionChanges(adjustment, sessions, context);
+  const loadLines = listLoadLines(adjustment, context);
+  if (sessionChanges.length === 0 && loadLines.length === 0) return null;
+
+  const { parameters } = adjustment.explanation;
+  const volume = 'volume' in parameters ? parameters.volume : null;
+  const totals = volume ? compareVolumes(volume, context) : [];
+  const hasSetCounts = sessionChanges.some(({ setCountLines }) => setCountLines.length > 0);
+  const expandLabel = hasSetCounts ? t('detail.showExercises') : t('detail.showSessions');
+  return (
+    <DetailCard
+      title={t(adjustment.explanation.code === 'reversed' ? 'detail.keptChanges' : 'detail.changes')}
+      testID="adjustment-changes"
+      accessory={
+        <Column gap="none" align="flex-end">
+          {totals.map((total) => (
+            <ComparisonText key={total.after} {...total} />
+          ))}
+        </Column>
+      }
+    >
+      {volume && totals.length > 0 && <ProgressBar fraction={getKeptFraction(volume)} color={chartColors.adjusted} />}
+      {sessionChanges.slice(0, isExpanded ? undefined : COLLAPSED_SESSION_COUNT).map((session) => (
+        <SessionView key={session.sessionId} session={session} isExpanded={isExpanded} />
+      ))}
+      {(hasSetCounts || sessionChanges.length > COLLAPSED_SESSION_COUNT) && (
+        <LinkButton label={isExpanded ? t('detail.showLess') : expandLabel} onPress={() => setIsExpanded(!isExpanded)} />
+      )}
+      {loadLines.map((line, index) => (
+        <LineView key={index} line={line} />
+      ))}
+    </DetailCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { rowGap: 0 },
+  shrinking: { flexShrink: 1 },
+  nested: { paddingLeft: spacing.md },
+});
