@@ -3,7 +3,16 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { evidenceTopicValues, type EvidenceTopic } from '@/api/schema.gen';
 import { EVIDENCE_TOPICS } from '@/catalog/evidence/topics';
-import { ListCard, ListRow, NavigationHeader, PageTitle, Screen, SectionHeader, Text, type IconName } from '@/components';
+import {
+  ListCard,
+  ListRow,
+  NavigationHeader,
+  PageTitle,
+  Screen,
+  SectionHeader,
+  Text,
+  type IconName,
+} from '@/components';
 import { groupBy } from '@/domain/collections';
 import type { Tone } from '@/theme';
 import { openEvidence } from './openEvidence';

@@ -102,7 +102,10 @@ export function ChangesCard({ adjustment, sessions }: ChangesCardProps): ReactEl
         <SessionView key={session.sessionId} session={session} isExpanded={isExpanded} />
       ))}
       {(hasSetCounts || sessionChanges.length > COLLAPSED_SESSION_COUNT) && (
-        <LinkButton label={isExpanded ? t('detail.showLess') : expandLabel} onPress={() => setIsExpanded(!isExpanded)} />
+        <LinkButton
+          label={isExpanded ? t('detail.showLess') : expandLabel}
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
       )}
       {loadLines.map((line, index) => (
         <LineView key={index} line={line} />

@@ -105,7 +105,8 @@ export function listSessionChanges(
 
 /** Lists the entry's loads. Weekly progress also lists the rises that its week's sessions had already earned. */
 export function listLoadLines({ explanation, planChanges }: Adjustment, context: WordingContext): ChangeLine[] {
-  const changes = explanation.code === 'progress_made' ? explanation.parameters.rises : filterChanges(planChanges, 'load');
+  const changes =
+    explanation.code === 'progress_made' ? explanation.parameters.rises : filterChanges(planChanges, 'load');
   return changes.map((change) => ({
     ...compareLoad(change, context),
     label: context.training.exerciseName(change.exerciseId),

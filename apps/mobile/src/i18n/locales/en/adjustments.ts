@@ -206,7 +206,14 @@ export const adjustments = {
     revised: 'revised',
     shareHeading: 'Cumbre adjustment log',
     shareError: 'The log couldn’t be shared. Try again.',
-    filter: { all: 'All', volume: 'Volume', pain: 'Pain', load: 'Load', readiness: 'Readiness', choices: 'Your changes' },
+    filter: {
+      all: 'All',
+      volume: 'Volume',
+      pain: 'Pain',
+      load: 'Load',
+      readiness: 'Readiness',
+      choices: 'Your changes',
+    },
     origin: {
       plan_created: 'from your goal',
       goal_edit: 'your change',

@@ -26,7 +26,8 @@ export const evidence = {
       title: 'Tapering',
       rule: 'The last week or two keep {{taperPercent}}% of the base volume, so that you arrive fresh.',
       research: 'Less volume at the same intensity before an event reliably helps endurance athletes.',
-      limits: 'Our cut is at the gentle end of what was studied, and there is little research on tapering for strength.',
+      limits:
+        'Our cut is at the gentle end of what was studied, and there is little research on tapering for strength.',
     },
     volume: {
       title: 'Weekly sets',

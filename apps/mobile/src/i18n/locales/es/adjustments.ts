@@ -209,7 +209,14 @@ export const adjustments: typeof english = {
     revised: 'revisado',
     shareHeading: 'Registro de ajustes de Cumbre',
     shareError: 'No se pudo compartir el registro. Inténtalo de nuevo.',
-    filter: { all: 'Todo', volume: 'Volumen', pain: 'Dolor', load: 'Cargas', readiness: 'Preparación', choices: 'Tus cambios' },
+    filter: {
+      all: 'Todo',
+      volume: 'Volumen',
+      pain: 'Dolor',
+      load: 'Cargas',
+      readiness: 'Preparación',
+      choices: 'Tus cambios',
+    },
     origin: {
       plan_created: 'según tu objetivo',
       goal_edit: 'cambio tuyo',

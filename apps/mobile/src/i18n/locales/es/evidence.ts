@@ -22,7 +22,8 @@ export const evidence: typeof english = {
       title: 'Entrenar por fases',
       rule: 'El plan se cuenta hacia atrás desde tu fecha objetivo: base, desarrollo, pico y descarga, con el {{basePercent}}\u00a0%, {{buildPercent}}\u00a0%, {{peakPercent}}\u00a0% y {{taperPercent}}\u00a0% del volumen base.',
       research: 'Las fases planificadas dan más fuerza que un entrenamiento que nunca cambia.',
-      limits: 'El beneficio en tamaño muscular no está claro, y la duración y el volumen de cada fase son decisión nuestra.',
+      limits:
+        'El beneficio en tamaño muscular no está claro, y la duración y el volumen de cada fase son decisión nuestra.',
     },
     taper: {
       title: 'Descarga final',
@@ -46,7 +47,8 @@ export const evidence: typeof english = {
       title: 'Progresión de cargas',
       rule: 'Si completas todas las series, la carga sube un {{risePercent}}\u00a0%, o sumas una repetición si ese salto es demasiado pequeño. Si ninguna llega al objetivo, baja un {{dropPercent}}\u00a0%. Si no, se mantiene.',
       research: 'Subir poco a poco al alcanzar tus repeticiones es la recomendación habitual.',
-      limits: 'Esa recomendación espera a que superes el objetivo, y la bajada del {{dropPercent}}\u00a0% es decisión nuestra.',
+      limits:
+        'Esa recomendación espera a que superes el objetivo, y la bajada del {{dropPercent}}\u00a0% es decisión nuestra.',
     },
     pain: {
       title: 'Entrenar con dolor',
@@ -59,7 +61,8 @@ export const evidence: typeof english = {
       title: 'Preparación diaria',
       rule: 'El sueño, la VFC, el pulso en reposo y la energía dan una puntuación sobre 100. De {{lowReadiness}} a {{reducedReadiness}}, la sesión es un {{readinessCutPercent}}\u00a0% más ligera; por debajo de {{lowReadiness}}, la sustituye una rutina corta.',
       research: 'Dormir poco baja el rendimiento, y algunos ensayos pequeños apoyan aflojar los días de VFC baja.',
-      limits: 'Los resultados conjuntos sobre la VFC no son concluyentes. Los pesos, los tramos y el recorte son decisión nuestra.',
+      limits:
+        'Los resultados conjuntos sobre la VFC no son concluyentes. Los pesos, los tramos y el recorte son decisión nuestra.',
     },
     minimal_dose: {
       title: 'Rutina de emergencia',
@@ -70,7 +73,8 @@ export const evidence: typeof english = {
     running_progression: {
       title: 'Progresión en carrera',
       rule: 'Casi toda la carrera es suave, y una semana llega como mucho al {{runningCapPercent}}\u00a0% de la mayor de las recientes.',
-      research: 'Los buenos corredores hacen suaves casi todas sus sesiones, y los saltos bruscos en una salida se asocian a más lesiones.',
+      research:
+        'Los buenos corredores hacen suaves casi todas sus sesiones, y los saltos bruscos en una salida se asocian a más lesiones.',
       limits: 'El límite semanal es tradición: cuando se puso a prueba, no evitó lesiones.',
     },
     race_prediction: {
@@ -95,7 +99,8 @@ export const evidence: typeof english = {
       title: 'Energía diaria',
       rule: 'Tu gasto en reposo se multiplica por un factor de actividad y luego baja un {{deficitPercent}}\u00a0% para perder grasa o sube un {{surplusPercent}}\u00a0% para ganar músculo.',
       research: 'La ecuación está bien probada, y un déficit moderado protege el músculo mejor que uno severo.',
-      limits: 'Es una estimación que puede desviarse bastante en una persona, y el superávit se basa en opinión experta.',
+      limits:
+        'Es una estimación que puede desviarse bastante en una persona, y el superávit se basa en opinión experta.',
     },
     supplements: {
       title: 'Suplementos',
@@ -108,7 +113,8 @@ export const evidence: typeof english = {
       title: 'Veredictos de alimentos',
       rule: 'Un alérgeno o un conflicto con tu dieta significa evitar. Una ración que gasta buena parte de tu energía restante, o con muy poca proteína si buscas músculo, es aceptable. El resto es bueno.',
       research: 'Los alérgenos son los que las etiquetas deben declarar por ley.',
-      limits: 'La línea entre bueno y aceptable es decisión nuestra. Los datos de un producto pueden fallar: lee siempre la etiqueta.',
+      limits:
+        'La línea entre bueno y aceptable es decisión nuestra. Los datos de un producto pueden fallar: lee siempre la etiqueta.',
     },
     health_norms: {
       title: 'Rangos de salud',

@@ -1,3 +1,58 @@
 import type { review as english } from '../en/review';
 
-export const review: typeof english = {};
+export const review: typeof english = {
+  title: 'Resumen semanal',
+  listTitle: 'Resúmenes semanales',
+  weekTitle: 'Resumen de la semana {{week}}',
+  introTitle: 'Resumen de los días de inicio',
+  headline: {
+    full: 'Semana completa',
+    partial: 'Seguiste en marcha',
+    away: 'Una semana fuera',
+    rest: 'Semana de descanso',
+  },
+  sessionsOf_one: '{{done}} de {{count}} sesión',
+  sessionsOf_other: '{{done}} de {{count}} sesiones',
+  setsOf_one: '{{done}} de {{count}} serie',
+  setsOf_other: '{{done}} de {{count}} series',
+  minutesOf: '{{done}} de {{planned}} min',
+  valueOf: '{{value}} de {{total}}',
+  noSessions: 'Sin sesiones previstas',
+  sentence: {
+    trained: 'Hiciste {{work}}.',
+    withVolume: '{{sessions}}, con {{volume}}',
+    rest: 'Esta semana no tocaba ninguna sesión.',
+    away: 'No hay entrenamientos registrados. No tienes que recuperar nada: empieza por la próxima sesión.',
+    routines_one: 'Además hiciste una rutina de emergencia.',
+    routines_other: 'Además hiciste {{count}} rutinas de emergencia.',
+    effort: 'Tu esfuerzo medio fue de {{effort}}, con margen para progresar.',
+    effortHigh: 'Tu esfuerzo medio fue de {{effort}}, cerca de tu límite.',
+    lowRecovery: 'Anduviste con poca energía o mal descanso: cuida la recuperación.',
+  },
+  volume: 'Volumen frente al plan',
+  measure: { setCount: 'Fuerza', minutes: 'Carrera y cardio' },
+  lifted: '{{weight}} levantados',
+  ran: '{{distance}} corriendo',
+  effortValue: 'Esfuerzo {{effort}}',
+  ratings_one: 'Tu check-in',
+  ratings_other: 'Media de {{count}} check-ins',
+  rating: { effort: 'Esfuerzo', pain: 'Dolor (1 es nada)', energy: 'Energía', sleep: 'Calidad del sueño' },
+  adjustments: 'Qué cambió',
+  nutrition: {
+    title: 'Nutrición',
+    onTarget_one: 'Cumpliste tu objetivo {{done}} de {{count}} día registrado.',
+    onTarget_other: 'Cumpliste tu objetivo {{done}} de {{count}} días registrados.',
+    nothingLogged:
+      'Esta semana no registraste comidas. Márcalas al comerlas para ver cuánto te acercas a tus objetivos.',
+    meals: 'Comidas del plan hechas',
+    kcal: 'Energía al día',
+    proteinG: 'Proteína al día',
+    definition:
+      'Cumplir es quedar a menos de un {{energyPercent}}\u00a0% de tu energía y llegar al {{proteinPercent}}\u00a0% de tu proteína. Los días sin registro no cuentan.',
+  },
+  empty: {
+    title: 'Tu primer resumen está en camino',
+    message: 'Cada lunes a las {{hour}}:00 tendrás un resumen de la semana: qué hiciste y qué cambió.',
+    action: 'Ver tu plan',
+  },
+};
