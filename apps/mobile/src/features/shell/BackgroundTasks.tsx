@@ -1,9 +1,11 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
+import { useCoachQueue } from '@/features/coach/useCoachQueue';
 import { useHealthImportTask } from '@/features/health/useHealthImport';
 import { useMealPlanUpdates } from '@/features/nutrition/useMealPlanUpdates';
 import { useAchievementTask } from '@/features/progress/useAchievementTask';
 import { useReminderTask } from '@/features/reminders/useReminderTask';
+import { useReviewTask } from '@/features/review/useReviewTask';
 import { useScannerQueues } from '@/features/scanner/useScannerQueues';
 import { useServices } from '@/services/services';
 
@@ -20,5 +22,7 @@ export function BackgroundTasks(): null {
   useAchievementTask();
   useReminderTask();
   useScannerQueues();
+  useReviewTask();
+  useCoachQueue();
   return null;
 }

@@ -6,6 +6,7 @@ import { EVIDENCE_TOPICS } from '@/catalog/evidence/topics';
 import { Column, EmptyState, LinkButton, NavigationHeader, PageTitle, QueryView, Screen, Text } from '@/components';
 import type { QueryContext } from '@/database';
 import type { LogEntry, PlanSession } from '@/domain/adaptation/planView';
+import { AskCoachButton } from '@/features/coach/AskCoachButton';
 import { describeTopic } from '@/features/evidence/describeTopic';
 import { openEvidence } from '@/features/evidence/openEvidence';
 import { StrengthPill } from '@/features/evidence/StrengthPill';
@@ -90,6 +91,7 @@ export function AdjustmentScreen(): ReactElement {
           action={adjustment && <ShareLogButton adjustments={[adjustment]} />}
         />
       }
+      footer={adjustment && <AskCoachButton adjustmentId={adjustment.id} />}
     >
       <QueryView query={query}>
         {(detail) =>

@@ -7,7 +7,7 @@ import { Column, Icon, Meter, Row, Text, Touchable } from '@/components';
 import type { PlanSession } from '@/domain/adaptation/planView';
 import type { ReadinessFactor } from '@/domain/readiness/readiness';
 import { describeTopic, formatRuleFigures } from '@/features/evidence/describeTopic';
-import { useFactorText } from '@/features/health/readinessDisplay';
+import { useHealthText } from '@/features/health/healthText';
 import { joinDetails } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
 import { radius, spacing, useTheme, type Tone } from '@/theme';
@@ -65,11 +65,11 @@ function CauseTile({ event, tone }: { event: CauseEvent; tone: Tone }): ReactEle
 }
 
 function ReadinessFactors({ adjustment }: { adjustment: Adjustment }): ReactElement[] {
-  const describeFactor = useFactorText();
+  const health = useHealthText();
   const { tones } = useTheme();
   const factors = (adjustment.triggerData.facts.factors ?? []) as ReadinessFactor[];
   return factors.map((factor) => {
-    const { label, valueText, baselineText } = describeFactor({ ...factor, baseline: factor.baseline ?? null });
+    const { label, valueText, baselineText } = health.factor(factor);
     return (
       <Meter
         key={factor.input}

@@ -1,3 +1,60 @@
 import type { coach as english } from '../en/coach';
 
-export const coach: typeof english = {};
+export const coach: typeof english = {
+  overline: 'Responde con tus datos',
+  placeholder: 'Pregunta sobre tu plan',
+  send: 'Enviar',
+  tooLong: 'Tu pregunta tiene {{length}} caracteres. Déjala en {{limit}}.',
+  offline:
+    'Sin conexión. Tus preguntas se enviarán al reconectar. Si es una urgencia, no esperes: llama a emergencias.',
+  empty: {
+    title: 'Pregunta el porqué',
+    message: 'Un coach automático que te explica tu plan con tus propias cifras. No da consejo médico.',
+  },
+  status: { queued: 'En cola', sent: 'Leyendo tu plan…' },
+  failure: {
+    timeout: 'El coach tardó demasiado en responder.',
+    rate_limited: 'Son muchas preguntas seguidas. Espera un minuto.',
+    unreachable: 'No pudimos contactar con el coach.',
+    other: 'El coach no pudo responder a esto.',
+  },
+  safetyTitle: 'Tu salud es lo primero',
+  modelNote: 'Escrito por un modelo de lenguaje. Puede equivocarse.',
+  askAboutEntry: 'Preguntar al coach',
+  entryQuestion: 'Explícame este ajuste',
+  suggestion: {
+    nextWeekCut: '¿Por qué tengo menos series la semana que viene?',
+    thisWeekCut: '¿Por qué tengo menos series esta semana?',
+    todayCut: '¿Por qué tengo menos series hoy?',
+    pain: '¿Por qué me cambiaron los ejercicios?',
+    taper: '¿Qué es la descarga final?',
+    today: '¿Qué me toca hoy?',
+    nextSession: '¿Cuándo es mi próxima sesión?',
+    longRun: '¿Cuándo es mi tirada larga?',
+    load: '¿Por qué ha cambiado mi carga?',
+    readiness: '¿Cómo está mi preparación hoy?',
+    dinner: '¿Qué ceno hoy?',
+    phase: '¿En qué fase estoy?',
+  },
+  context: {
+    title: 'Lo que ve el coach',
+    message: 'Esto acompaña a cada pregunta, junto con tus últimos mensajes. Solo se usa para responderte.',
+    section: {
+      goal: 'Objetivo y progreso',
+      sessions: 'Esta semana y la próxima',
+      exercises: 'Ejercicios y cargas',
+      adjustments: 'Ajustes recientes',
+      health: 'Dolor, preparación y salud',
+      nutrition: 'Objetivos, alergias y comidas',
+    },
+    progress: 'Nivel {{level}} · {{xp}} XP · racha de {{streak}}',
+    readiness: 'Preparación: {{score}}',
+    targets: '{{kcal}} kcal · {{proteinG}} g de proteína',
+    foodLists: 'Tu dieta, tu lista de la compra, tu despensa y las sugerencias para comer fuera',
+  },
+  clear: {
+    action: 'Borrar la conversación',
+    title: '¿Borrar la conversación?',
+    message: 'Desaparecerá de todos tus teléfonos. Tu plan no cambia.',
+  },
+};
