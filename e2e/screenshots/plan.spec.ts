@@ -13,6 +13,7 @@ test('plan and sessions', async ({ phone }) => {
     today: '2027-02-11',
   });
   await phone.navigate('/plan');
+  await phone.getText(t('plan:row.lifted', { weight: '' }).trim()).waitFor();
   await phone.capture('plan');
   await openSession(phone, '2027-02-09');
   await phone.capture('session-done');
@@ -25,6 +26,7 @@ test('plan and sessions', async ({ phone }) => {
   await phone.tap(t('plan:session.skip'));
   await phone.capture('session-skip', SHEET);
   await phone.tap(t('plan:session.skipConfirm'));
+  await phone.getText(t('plan:session.restore')).waitFor();
   await phone.capture('session-skipped', SHEET);
   await phone.tap(t('back'));
 

@@ -13,7 +13,10 @@ export async function fillField(phone: Phone, name: string, text: string): Promi
 }
 
 export async function fillRaceStep(phone: Phone): Promise<void> {
-  await chooseOption(phone, phone.t('training:raceDistance.half_marathon'));
+  await phone.page
+    .getByRole('radio', { name: phone.t('training:raceDistance.half_marathon') })
+    .first()
+    .click();
   await fillField(phone, phone.t('onboarding:race.weeklyMinutes'), '150');
   await fillField(phone, phone.t('onboarding:race.longestRunMinutes'), '60');
 }

@@ -79,7 +79,7 @@ function GoalForm({ plan: { goal, baseline } }: { plan: PlanView }): ReactElemen
       header={<NavigationHeader title={t('edit.title')} />}
       footer={
         <>
-          <FieldError message={Object.keys(errors).length > 0 ? t('edit.hasErrors') : undefined} />
+          <FieldError message={Object.keys(errors).length > 0 ? t('onboarding:hasErrors') : undefined} />
           <Button
             label={t('plan:preview.button')}
             disabled={!isDirty && !isLaterDateOffer}

@@ -4,7 +4,7 @@ import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 
-import { Button, navigateBack, PageTitle, playSuccessHaptic, QueryView, Screen, Text } from '@/components';
+import { Button, FieldError, navigateBack, PageTitle, playSuccessHaptic, QueryView, Screen, Text } from '@/components';
 import { createGoal } from '@/features/training/commands';
 import { UnitsContext, useFormat } from '@/i18n/useFormat';
 import { useCommand } from '@/providers/useCommand';
@@ -75,6 +75,7 @@ function GoalWizard({ previous }: { previous: PreviousAnswers }): ReactElement {
     }),
   });
   const { type, units } = useWatch({ control: form.control });
+  const hasErrors = Object.keys(form.formState.errors).length > 0;
   const steps = STEPS.filter((other) => other !== 'race' || type === 'race');
   const previousStep = steps[steps.indexOf(step) - 1];
   const nextStep = steps[steps.indexOf(step) + 1];
@@ -120,6 +121,7 @@ function GoalWizard({ previous }: { previous: PreviousAnswers }): ReactElement {
       }
       footer={
         <>
+          <FieldError message={hasErrors && step !== 'goal' ? t('hasErrors') : undefined} />
           {!nextStep && (
             <Text variant="caption" color="secondary" align="center">
               {t('disclaimer.consent')}

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Adjustment } from '@/api/schema.gen';
 import { Card, Column, Divider, IconButton, ListCard, Notice, Row, SectionHeader, Text } from '@/components';
 import type { PlanWeek } from '@/domain/adaptation/planView';
+import { sumBy } from '@/domain/collections';
+import { estimateSessionMinutes } from '@/domain/plan/sessionDuration';
 import { openAdjustment } from '@/features/adjustments/AdjustmentRow';
 import { describeAdjustment } from '@/features/adjustments/describeAdjustment';
 import { useTrainingText } from '@/features/training/trainingText';
@@ -30,6 +32,9 @@ export function WeekSection({ week, onPrevious, onNext }: WeekSectionProps): Rea
   const setsQuery = useLocalQuery(['performedSets', startedIds], (context) => loadPerformedSets(context, startedIds));
 
   const doneCount = week.sessions.filter(({ status }) => status === 'done' || status === 'emergency').length;
+  const totalMinutes = sumBy(week.sessions, ({ status, prescription }) =>
+    status === 'paused' ? 0 : estimateSessionMinutes(prescription),
+  );
   const listTarget = (label: string, value: number, baselineValue: number): Statistic[] => {
     const note = value === baselineValue ? undefined : t('week.before', { value: format.number(baselineValue) });
     return value + baselineValue > 0 ? [{ label, value: format.number(value), note }] : [];
@@ -73,6 +78,7 @@ export function WeekSection({ week, onPrevious, onNext }: WeekSectionProps): Rea
               { label: t('week.sessions'), value: `${doneCount} / ${week.sessions.length}` },
               ...listTarget(t('week.minutes'), week.minutes, week.baselineMinutes),
               ...listTarget(t('week.sets'), week.setCount, week.baselineSetCount),
+              ...(week.baselineMinutes === 0 ? [{ label: t('week.time'), value: format.minutes(totalMinutes) }] : []),
             ]}
           />
         )}

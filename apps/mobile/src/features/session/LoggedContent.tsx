@@ -8,7 +8,7 @@ import { listExerciseIds } from '@/domain/adaptation/substitutes';
 import { isPerformedSet } from '@/domain/adaptation/TrainingHistory';
 import { openPlayer } from '@/features/plan/navigation';
 import type { SessionDetail } from '@/features/training/queries';
-import { joinDetails, useTrainingText } from '@/features/training/trainingText';
+import { useTrainingText } from '@/features/training/trainingText';
 import { useTheme } from '@/theme';
 
 import { ExerciseRow } from './ExerciseList';
@@ -38,14 +38,8 @@ export function LoggedContent({ detail, isEditable }: { detail: SessionDetail; i
       />
       <ListCard>
         {[...exerciseIds].map((exerciseId) => {
-          const setTexts = sets.filter((set) => set.exerciseId === exerciseId).map((set) => text.loggedSet(set));
-          return (
-            <ExerciseRow
-              key={exerciseId}
-              exerciseId={exerciseId}
-              detail={joinDetails(...setTexts) || t('session.notLogged')}
-            />
-          );
+          const setsText = text.loggedSets(sets.filter((set) => set.exerciseId === exerciseId));
+          return <ExerciseRow key={exerciseId} exerciseId={exerciseId} detail={setsText || t('session.notLogged')} />;
         })}
       </ListCard>
       {(checkIn || isEditable) && (

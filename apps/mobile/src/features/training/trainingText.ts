@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 
@@ -87,6 +88,17 @@ export class TrainingText {
       this.duration(durationSeconds ?? 0),
       distanceMeters ? this.format.distance(distanceMeters, 2) : null,
     );
+  }
+
+  /** 60 kg × 8, 8, 7 · 55 kg × 8 */
+  loggedSets(sets: readonly Partial<LoggedSet>[]): string {
+    return sets
+      .map((set, index) => {
+        const previous = sets[index - 1];
+        if (previous && set.load && isEqual(set.load, previous.load)) return `, ${set.reps}`;
+        return `${previous ? ' · ' : ''}${this.loggedSet(set)}`;
+      })
+      .join('');
   }
 
   /** 45 s, 3 min, or 2 min 30 s */

@@ -3,7 +3,6 @@ export const goal = {
     title: 'Edit goal',
     type: 'Goal',
     date: 'Goal date',
-    hasErrors: 'Some answers above need another look.',
     confirmTitle: 'Update your plan?',
     confirmMessage: 'Sessions from today on are planned again. Your history and loads stay.',
     confirm: 'Update plan',

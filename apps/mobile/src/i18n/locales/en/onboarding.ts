@@ -109,4 +109,5 @@ export const onboarding = {
       'Cumbre is not a medical device and does not diagnose or treat anything. If you have a health condition, or pain that is strong or keeps coming back, see a doctor or physiotherapist. Stop if you feel chest pain, dizziness or unusual shortness of breath.',
     consent: 'By starting, you confirm that you have read the health notice.',
   },
+  hasErrors: 'Some answers above need another look.',
 };

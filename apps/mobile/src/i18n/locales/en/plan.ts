@@ -27,6 +27,7 @@ export const plan = {
     before: 'was {{value}}',
     noSessions: 'No training day falls in these dates.',
     seeWhy: 'See why',
+    time: 'Time',
   },
   row: { effort: 'Effort {{effort}}', lifted: '{{weight}} lifted', adjusted: 'Adjusted' },
   phases: {
@@ -166,7 +167,7 @@ export const plan = {
     replaces: 'It replaces today’s session, {{title}}, which is not made up.',
     added: 'It is added to today. The rest of your plan stays the same.',
     closesSession: 'Starting it ends the session that you have in progress.',
-    spares: 'It leaves out anything that loads these areas: {{areas}}.',
+    spares: 'Nothing in it loads your {{areas}}.',
     start: 'Start routine',
     review: 'See today’s routine',
   },

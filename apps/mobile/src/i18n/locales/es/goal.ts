@@ -5,7 +5,6 @@ export const goal: typeof english = {
     title: 'Editar objetivo',
     type: 'Objetivo',
     date: 'Fecha del objetivo',
-    hasErrors: 'Revisa algunas respuestas de arriba.',
     confirmTitle: '¿Actualizar tu plan?',
     confirmMessage: 'Las sesiones desde hoy se planifican de nuevo. Tu historial y tus cargas se mantienen.',
     confirm: 'Actualizar plan',

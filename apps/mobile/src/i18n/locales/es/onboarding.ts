@@ -115,4 +115,5 @@ export const onboarding: typeof english = {
       'Cumbre no es un producto sanitario y no diagnostica ni trata nada. Si tienes algún problema de salud, o un dolor intenso o que se repite, consulta a un profesional de medicina o fisioterapia. Para si notas dolor en el pecho, mareo o una falta de aire inusual.',
     consent: 'Al empezar, confirmas que has leído el aviso de salud.',
   },
+  hasErrors: 'Revisa algunas respuestas de arriba.',
 };

@@ -29,6 +29,7 @@ export const plan: typeof english = {
     before: 'antes {{value}}',
     noSessions: 'Ningún día de entrenamiento cae en estas fechas.',
     seeWhy: 'Ver por qué',
+    time: 'Tiempo',
   },
   row: { effort: 'Esfuerzo {{effort}}', lifted: '{{weight}} levantados', adjusted: 'Ajustada' },
   phases: {
@@ -171,7 +172,7 @@ export const plan: typeof english = {
     replaces: 'Sustituye la sesión de hoy, {{title}}, que no se recupera.',
     added: 'Se añade a hoy. El resto del plan no cambia.',
     closesSession: 'Al empezarla se cierra la sesión que tienes en curso.',
-    spares: 'Evita todo lo que cargue estas zonas: {{areas}}.',
+    spares: 'Evita cargar lo que te duele: {{areas}}.',
     start: 'Empezar rutina',
     review: 'Ver la rutina de hoy',
   },
