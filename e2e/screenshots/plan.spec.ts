@@ -54,7 +54,7 @@ test('pause and goal editor', async ({ phone }) => {
   await phone.capture('pause-preview', SHEET);
   await phone.tap(t('plan:pause.confirm'));
   await phone.getText(t('plan:pause.end')).waitFor();
-  await phone.capture('plan-paused', SHEET);
+  await phone.capture('plan-paused');
 
   await phone.tap(t('plan:links.edit'));
   await chooseOption(phone, '75');

@@ -1,10 +1,20 @@
 import { router } from 'expo-router';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { FormProvider, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView } from 'react-native';
 
-import { Button, FieldError, navigateBack, PageTitle, playSuccessHaptic, QueryView, Screen, Text } from '@/components';
+import {
+  Button,
+  FieldError,
+  LeaveGuard,
+  navigateBack,
+  PageTitle,
+  playSuccessHaptic,
+  QueryView,
+  Screen,
+  Text,
+} from '@/components';
 import { createGoal } from '@/features/training/commands';
 import { UnitsContext, useFormat } from '@/i18n/useFormat';
 import { useCommand } from '@/providers/useCommand';
@@ -57,6 +67,7 @@ function GoalWizard({ previous }: { previous: PreviousAnswers }): ReactElement {
   const save = useCommand(createGoal);
   const scrollRef = useRef<ScrollView>(null);
   const [step, setStep] = useState<Step>('goal');
+  const [isSaved, setIsSaved] = useState(false);
   const [hasPreviousGoal] = useState(previous.goal !== null);
 
   const { settings, allergies } = previous.profile;
@@ -79,6 +90,11 @@ function GoalWizard({ previous }: { previous: PreviousAnswers }): ReactElement {
   const steps = STEPS.filter((other) => other !== 'race' || type === 'race');
   const previousStep = steps[steps.indexOf(step) - 1];
   const nextStep = steps[steps.indexOf(step) + 1];
+
+  // Leaving waits for a render, in which the guard against unsaved changes is lifted.
+  useEffect(() => {
+    if (isSaved) router.dismissTo('/today');
+  }, [isSaved]);
 
   function openStep(otherStep: Step): void {
     Keyboard.dismiss();
@@ -104,7 +120,7 @@ function GoalWizard({ previous }: { previous: PreviousAnswers }): ReactElement {
     if (nextStep) return openStep(nextStep);
     save.run(toGoalInput(values), () => {
       playSuccessHaptic();
-      router.dismissTo('/today');
+      setIsSaved(true);
     });
   }
 
@@ -141,6 +157,7 @@ function GoalWizard({ previous }: { previous: PreviousAnswers }): ReactElement {
           {Fields ? <Fields /> : <PlanPreview {...toGoalInput(form.getValues())} />}
         </UnitsContext>
       </FormProvider>
+      <LeaveGuard hasUnsavedChanges={hasPreviousGoal && step !== 'goal' && !isSaved} />
     </Screen>
   );
 }

@@ -13,6 +13,8 @@ const PLOT_HEIGHT = 104;
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_WIDTH = 44;
 const LABEL_SIZE = 22;
+const MIN_LABELED_COLUMN_WIDTH = 18;
+const SPARSE_LABEL_SPACING = 24;
 const PAST_OPACITY = 0.45;
 
 interface PhaseChartProps {
@@ -52,7 +54,10 @@ export function PhaseChart({
   const barWidth = Math.min(MAX_BAR_WIDTH, columnWidth * (columnWidth < 12 ? 0.72 : 0.82));
   const barShape = { width: barWidth, borderRadius: Math.min(7, barWidth / 2.5) };
   // With narrow columns, only every few weeks have a number, and none is drawn against the selected one.
-  const labelStride = Math.max(1, Math.ceil((LABEL_SIZE - 4) / Math.max(1, columnWidth)));
+  const isNarrow = columnWidth < MIN_LABELED_COLUMN_WIDTH;
+  const labelStride = isNarrow ? Math.ceil(SPARSE_LABEL_SPACING / Math.max(1, columnWidth)) : 1;
+  // The flag is wider than a narrow column, so it also clears the bar before the last.
+  const flagOffset = isNarrow ? Math.max(0, toHeight(bars.at(-2)?.value ?? 0) - toHeight(bars.at(-1)?.value ?? 0)) : 0;
   const hasLabel = (week: number): boolean =>
     week % labelStride === 0 &&
     week > 0 &&
@@ -92,7 +97,11 @@ export function PhaseChart({
           const label = joinDetails(text.week(week), t(`training:phase.${phase}`), amount);
           const content = (
             <>
-              {index === bars.length - 1 && <Icon name="flag" size={15} />}
+              {index === bars.length - 1 && (
+                <View style={{ marginBottom: flagOffset, marginLeft: isNarrow ? spacing.sm : 0 }}>
+                  <Icon name="flag" size={15} />
+                </View>
+              )}
               <View
                 style={[
                   styles.barStack,

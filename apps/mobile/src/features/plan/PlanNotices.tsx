@@ -11,6 +11,7 @@ import { useFormat } from '@/i18n/useFormat';
 import { useToday } from '@/services/useNow';
 import { showToast } from '@/store/toastStore';
 
+import { openSession } from './navigation';
 import { PreviewSheet } from './PreviewSheet';
 
 /** What needs attention today: the goal date, restrictions, a pause, or the offer of a pause or a later date. */
@@ -18,7 +19,8 @@ export function PlanNotices({ plan }: { plan: PlanView }): ReactElement {
   const today = useToday();
   const { goal, restrictions, pauses, suggestion } = plan;
   const isCompleted = goal.status !== 'active';
-  if (isCompleted || today >= goal.targetDate) return <GoalDateCard isCompleted={isCompleted} />;
+  const eventId = plan.todaySessions.find(({ prescription }) => prescription.event)?.id;
+  if (isCompleted || today >= goal.targetDate) return <GoalDateCard isCompleted={isCompleted} eventId={eventId} />;
 
   const pause = pauses.find(({ endDate }) => endDate >= today);
   return (
@@ -32,7 +34,7 @@ export function PlanNotices({ plan }: { plan: PlanView }): ReactElement {
   );
 }
 
-function GoalDateCard({ isCompleted }: { isCompleted: boolean }): ReactElement {
+function GoalDateCard({ isCompleted, eventId }: { isCompleted: boolean; eventId?: string }): ReactElement {
   const { t } = useTranslation('plan');
   const key = isCompleted ? 'goalCompleted' : 'goalReached';
   return (
@@ -49,6 +51,9 @@ function GoalDateCard({ isCompleted }: { isCompleted: boolean }): ReactElement {
         variant={isCompleted ? 'secondary' : 'primary'}
         onPress={() => router.push('/goal/result')}
       />
+      {!isCompleted && eventId && (
+        <Button label={t('goalReached.guidance')} variant="secondary" onPress={() => openSession(eventId)} />
+      )}
     </Card>
   );
 }

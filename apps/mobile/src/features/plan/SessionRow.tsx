@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +10,7 @@ import { useFormat } from '@/i18n/useFormat';
 import { useToday } from '@/services/useNow';
 
 import { DayLabel } from './DayLabel';
+import { openSession } from './navigation';
 import { hasStatusPill, SessionStatusPill } from './SessionStatusPill';
 
 export function SessionRow({
@@ -44,7 +44,7 @@ export function SessionRow({
       title={text.sessionTitle(prescription)}
       subtitle={sets.length > 0 ? describePerformedSets() : text.sessionSummary(prescription, { isShort: true })}
       trailing={hasStatusPill(session, today) ? <SessionStatusPill session={session} /> : undefined}
-      onPress={() => router.push({ pathname: '/session/[sessionId]', params: { sessionId: session.id } })}
+      onPress={() => openSession(session.id)}
     />
   );
 }

@@ -4,6 +4,10 @@ export function openWeekLog(week: number): void {
   router.push({ pathname: '/adjustments', params: { week } });
 }
 
+export function openSession(sessionId: string): void {
+  router.push({ pathname: '/session/[sessionId]', params: { sessionId } });
+}
+
 export function openPlayer(sessionId: string): void {
   router.push({ pathname: '/player/[sessionId]', params: { sessionId } });
 }

@@ -94,7 +94,7 @@ const SESSIONS = {
   deadlift: defineSession('deadlift_day', DEADLIFT, compound('vertical_pull', 1), compound('knee_flexion', 1), accessory('lunge', 1), CRUNCH),
   deadliftAndSquat: defineSession('deadlift_day', DEADLIFT, light(SQUAT), compound('knee_flexion', 1), CALVES, CRUNCH),
   lightDeadlift: defineSession('light_day', light(DEADLIFT), compound('vertical_pull'), REAR_DELTS, LATERAL_RAISE, CRUNCH),
-  mediumBench: defineSession('upper_b', medium(BENCH), compound('horizontal_pull', 1), compound('vertical_pull'), LATERAL_RAISE, accessory('reverse_fly', 1), BICEPS),
+  mediumBench: defineSession('upper_b', medium(BENCH), compound('horizontal_pull', 1), compound('vertical_pull'), accessory('horizontal_push', 1), LATERAL_RAISE, accessory('reverse_fly', 1), BICEPS),
   lightBench: defineSession('upper_a', light(BENCH), compound('horizontal_pull', 2), accessory('reverse_fly', 1), LATERAL_RAISE, TRICEPS),
 };
 

@@ -64,6 +64,7 @@ export const plan = {
     title: 'Your goal date is here',
     message: 'Record how it went and see how far you’ve come.',
     action: 'Record my result',
+    guidance: 'See today’s guidance',
   },
   goalCompleted: {
     title: 'You finished this plan',

@@ -68,6 +68,7 @@ export const plan: typeof english = {
     title: 'Ha llegado la fecha de tu objetivo',
     message: 'Anota cómo te fue y mira cuánto has avanzado.',
     action: 'Anotar mi resultado',
+    guidance: 'Ver los consejos de hoy',
   },
   goalCompleted: {
     title: 'Has terminado este plan',
