@@ -43,7 +43,7 @@ test('repeated launches and a second phone show one readiness entry', async ({ p
   await grantHealthData(phone, 'tired');
 
   const secondPhone = await addSecondPhone(phone, launchPhone, '2027-01-04');
-  await phone.navigate('/today');
+  await phone.launch();
 
   for (const { page } of [phone, secondPhone]) {
     await expect(page.getByTestId('today-card')).toHaveText(expected!);

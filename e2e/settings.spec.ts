@@ -59,22 +59,28 @@ test('a reminder of a missing check-in opens that check-in', async ({ phone }) =
   await expect(phone.page.getByRole('slider', { name: 'Effort' })).toBeVisible();
 });
 
-test('session reminders keep their local time in a new time zone', async ({ phone }) => {
-  await phone.loadScenario('freshStrength');
-  await enableReminder(phone, 'Training days');
+test.describe('on a phone that travels', () => {
+  // Chromium accepts one time zone override at a time, so the configured one is removed.
+  test.use({ timezoneId: '' });
 
-  const browserSession = await phone.page.context().newCDPSession(phone.page);
-  await browserSession.send('Emulation.setTimezoneOverride', { timezoneId: 'America/Bogota' });
-  await phone.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  test('session reminders keep their local time in a new time zone', async ({ phone }) => {
+    await phone.loadScenario('freshStrength');
+    await enableReminder(phone, 'Training days');
 
-  await expect
-    .poll(async () => (await listReminders(phone)).find(({ id }) => id.endsWith('2027-01-06'))?.fireAt)
-    .toEqual(new Date('2027-01-06T08:00-05:00'));
+    const browserSession = await phone.page.context().newCDPSession(phone.page);
+    await browserSession.send('Emulation.setTimezoneOverride', { timezoneId: 'America/Bogota' });
+    await phone.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+
+    await expect
+      .poll(async () => (await listReminders(phone)).find(({ id }) => id.endsWith('2027-01-06'))?.fireAt)
+      .toEqual(new Date('2027-01-06T08:00-05:00'));
+  });
 });
 
 test('a screen that crashes offers a way back and loses no logged set', async ({ phone }) => {
   await phone.loadScenario('freshStrength');
   await phone.loadScenario('nextSessionPerformed');
+  await phone.setOnline(false);
   await phone.loadScenario('unrenderableHabit');
   await phone.navigate('/habits');
   await expect(phone.getText('Something went wrong')).toBeVisible();

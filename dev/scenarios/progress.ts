@@ -35,7 +35,7 @@ async function addHabitsAndWeights(context: TestContext): Promise<void> {
   });
 }
 
-/** Stores a habit whose name React cannot render, which makes Today and the habit list throw. */
+/** Stores a habit whose name React cannot render, which makes Today and the habit list throw. Load it offline. */
 async function addUnrenderableHabit({ database, clock }: TestContext): Promise<void> {
   const habit = { id: createRandomId(), name: {} as string, targetPerWeek: 1, createdAt: clock.getNow().toISOString() };
   await database.runTransaction((transaction) => transaction.saveRecord('habit', habit));

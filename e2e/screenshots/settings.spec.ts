@@ -19,6 +19,7 @@ test('settings', async ({ phone }) => {
 
 test('crash', async ({ phone }) => {
   await phone.loadScenario('freshStrength');
+  await phone.setOnline(false);
   await phone.loadScenario('unrenderableHabit');
   await phone.getText(phone.t('settings:crash.title')).waitFor();
   await phone.capture('crash');

@@ -19,7 +19,7 @@ import { useCommand } from '@/providers/useCommand';
 import { useLocalQuery } from '@/providers/useLocalQuery';
 import { useServices } from '@/services/services';
 import { useForegroundListener } from '@/services/useForegroundListener';
-import { saveReminderSettings } from './commands';
+import { updateReminderSettings } from './commands';
 import { DEFAULT_REMINDER_SETTINGS, hasEnabledReminder, loadReminderSettings } from './queries';
 
 const MINUTE_CHOICES = [0, 15, 30, 45];
@@ -35,16 +35,15 @@ function ReminderForm({ settings }: { settings: ReminderSettings }): ReactElemen
     queryKey: ['notificationPermission'],
     queryFn: () => notifications.getPermission(),
   });
-  const save = useCommand(async (context, nextSettings: ReminderSettings) => {
-    // The phone shows its prompt only once; later requests return the answer.
-    if (hasEnabledReminder(nextSettings) && permissionQuery.data !== 'granted') {
+  const { run: update } = useCommand(async (context, changes: Partial<ReminderSettings>) => {
+    // Turning a reminder on is when the permission is first useful.
+    if (Object.values(changes).includes(true) && permissionQuery.data !== 'granted') {
       await notifications.requestPermission();
       await permissionQuery.refetch();
     }
-    await saveReminderSettings(context, nextSettings);
+    await updateReminderSettings(context, changes);
   });
   useForegroundListener(() => void permissionQuery.refetch());
-  const update = (changes: Partial<ReminderSettings>): void => save.run({ ...settings, ...changes });
   const { hour, minute } = settings.sessionTime;
 
   return (

@@ -1,7 +1,10 @@
-import type { CommandContext } from '@/database';
+import { toQueryContext, type CommandContext } from '@/database';
 import type { ReminderSettings } from '@/domain/reminders/planReminders';
-import { REMINDER_SETTINGS_KEY } from './queries';
+import { DEFAULT_REMINDER_SETTINGS, loadReminderSettings, REMINDER_SETTINGS_KEY } from './queries';
 
-export function saveReminderSettings({ database }: CommandContext, settings: ReminderSettings): Promise<void> {
-  return database.runTransaction((transaction) => transaction.setLocalValue(REMINDER_SETTINGS_KEY, settings));
+export function updateReminderSettings(context: CommandContext, changes: Partial<ReminderSettings>): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
+    const settings = await loadReminderSettings(toQueryContext(context, transaction));
+    await transaction.setLocalValue(REMINDER_SETTINGS_KEY, { ...DEFAULT_REMINDER_SETTINGS, ...settings, ...changes });
+  });
 }

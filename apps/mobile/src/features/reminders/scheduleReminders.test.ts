@@ -2,7 +2,7 @@ import { toQueryContext } from '@/database';
 import { moveSession, pausePlan, saveCheckIn } from '@/features/training/commands';
 import { createTestContext } from '@/testing/createTestContext';
 import { createTestPlan, performSession } from '@/testing/trainingDriver';
-import { saveReminderSettings } from './commands';
+import { updateReminderSettings } from './commands';
 import { DEFAULT_REMINDER_SETTINGS, loadReminderSource } from './queries';
 import { scheduleReminders } from './scheduleReminders';
 
@@ -26,7 +26,7 @@ async function reschedule(language = 'en') {
 }
 
 async function enableReminders(settings) {
-  await saveReminderSettings(context, { ...DEFAULT_REMINDER_SETTINGS, ...settings });
+  await updateReminderSettings(context, { ...DEFAULT_REMINDER_SETTINGS, ...settings });
   return reschedule();
 }
 

@@ -22,8 +22,7 @@ function buildNotification(reminder: Reminder, language: Language): ScheduledNot
         ...fields,
         id: `${ID_PREFIX}session:${reminder.sessionId}`,
         title: t('session.title', { session: i18n.getFixedT(language, 'training')(`title.${reminder.titleCode}`) }),
-        // Today shows the session as readiness has adjusted it.
-        path: '/today',
+        path: `/session/${encodeURIComponent(reminder.sessionId)}`,
       };
     case 'checkIn':
       return {
