@@ -57,7 +57,9 @@ function listSessionChanges(
   const changes: PlanChange[] = [];
   const { endurance, exercises } = session.content;
   if (endurance && isRestricted(endurance)) {
-    changes.push(createEnduranceChange(session, endurance, takeReplacement(unrestricted.endurance ?? endurance)));
+    const change = createEnduranceChange(session, endurance, takeReplacement(unrestricted.endurance ?? endurance));
+    const isStrengthOnly = !change.after && exercises.length > 0;
+    changes.push(isStrengthOnly ? { ...change, titleCode: 'full_body_a' } : change);
   }
   for (const slot of exercises.filter(isRestricted)) {
     const original = unrestricted.exercises.find((other) => getSlotId(other) === getSlotId(slot)) ?? slot;

@@ -16,6 +16,9 @@ import { loadCurrentGoal, loadPlanViewInput } from '../records';
 import { TrainingError } from '../TrainingError';
 import { getTimestampAfter, requireActiveGoalInput } from './preconditions';
 
+/** Later dates would exceed the weeks and sessions that a stored baseline can hold. */
+const MAX_EXTENDED_PLAN_DAYS = 3 * MAX_PLAN_DAYS;
+
 interface CreateGoalInput {
   goal: GoalSettings;
   settings?: Settings;
@@ -113,7 +116,15 @@ export async function editGoal(
     const athlete = await loadAthlete(transaction);
     const changedFields = listChangedFields(plan.baseline, { goalSettings, athlete });
     if (changedFields.length === 0) return [];
-    if (changedFields.includes('targetDate')) validateTargetDate(goalSettings.targetDate, today);
+    if (changedFields.includes('targetDate') || goalSettings.targetDate < today) {
+      validateTargetDate(goalSettings.targetDate, today);
+    }
+    if (countDaysBetween(goal.startDate, goalSettings.targetDate) > MAX_EXTENDED_PLAN_DAYS) {
+      throw new TrainingError(
+        'invalid_input',
+        `targetDate ${goalSettings.targetDate} is more than ${MAX_EXTENDED_PLAN_DAYS} days after startDate ${goal.startDate}`,
+      );
+    }
 
     const generated = generatePlan({
       goal: goalSettings,
