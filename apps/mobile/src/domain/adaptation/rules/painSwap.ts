@@ -59,7 +59,7 @@ function listSessionChanges(
   if (endurance && isRestricted(endurance)) {
     const change = createEnduranceChange(session, endurance, takeReplacement(unrestricted.endurance ?? endurance));
     const isStrengthOnly = !change.after && exercises.length > 0;
-    changes.push(isStrengthOnly ? { ...change, titleCode: 'full_body_a' } : change);
+    changes.push(isStrengthOnly ? { ...change, titleCode: 'full_body_a' as const } : change);
   }
   for (const slot of exercises.filter(isRestricted)) {
     const original = unrestricted.exercises.find((other) => getSlotId(other) === getSlotId(slot)) ?? slot;
