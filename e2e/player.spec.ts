@@ -34,7 +34,7 @@ test('a session resumes at the same set, with its swap and its timer, after the 
   await phone.tap('Next:');
   await phone.tap(/^Swap$/);
   await phone.tap(/^Dumbbell bench press/);
-  await phone.getText('Swapped to').waitFor();
+  await phone.page.getByRole('button', { name: 'Dumbbell bench press: how to do it' }).waitFor();
   await phone.tap('Log set 1');
   await phone.page.getByRole('button', { name: 'Undo set 1' }).waitFor();
 

@@ -7,6 +7,10 @@ export const API_URL = `http://127.0.0.1:${SERVER_PORT}`;
 export const DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres:postgres@127.0.0.1:5432/cumbre_e2e?sslmode=disable';
 
+/** Prefers Chromium's headless shell, which starts no browser interface and so needs less CPU. */
 export function findChromium(): string {
-  return process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
+  return (
+    process.env.CHROMIUM_PATH ??
+    execSync('command -v chromium-headless-shell || command -v chromium', { encoding: 'utf8' }).trim()
+  );
 }
