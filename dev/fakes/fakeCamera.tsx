@@ -1,10 +1,9 @@
 import { useEffect, useImperativeHandle, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Subject } from 'rxjs';
 import { create } from 'zustand';
 import { PHOTO_SHORT_SIDE, type Camera, type CameraPermission, type CameraPreviewProps } from '@/services/camera';
 
-const barcodes$ = new Subject<string>();
+let barcodeListener: CameraPreviewProps['onBarcode'];
 
 export const useFakeCameraStore = create<{ permission: CameraPermission }>(() => ({ permission: 'undetermined' }));
 
@@ -14,9 +13,8 @@ export function setCameraPermission(permission: CameraPermission): void {
 
 /** Holds a barcode in front of the camera. Returns whether the scanner was looking for one. */
 export function showBarcode(code: string): boolean {
-  const isScanning = barcodes$.observed;
-  barcodes$.next(code);
-  return isScanning;
+  barcodeListener?.(code, 'unknown');
+  return barcodeListener !== undefined;
 }
 
 function chooseImageFile(): Promise<File> {
@@ -42,8 +40,10 @@ function FakeCameraPreview({ ref, isTorchOn, onBarcode, onReady }: CameraPreview
   useImperativeHandle(ref, () => ({ takePhoto }));
   useEffect(() => onReady(), [onReady]);
   useEffect(() => {
-    const subscription = onBarcode && barcodes$.subscribe((code) => onBarcode(code, 'unknown'));
-    return () => subscription?.unsubscribe();
+    barcodeListener = onBarcode;
+    return () => {
+      barcodeListener = undefined;
+    };
   }, [onBarcode]);
   return <View style={[StyleSheet.absoluteFill, { backgroundColor: isTorchOn ? '#6B6559' : '#33363D' }]} />;
 }

@@ -60,9 +60,9 @@ export async function fillLabel(phone: Phone, values: { name: string; energy: st
   const fields = {
     [phone.t('scanner:label.name')]: values.name,
     [phone.t('scanner:label.energy')]: values.energy,
-    [phone.t('scanner:macros.fatG')]: '8,5',
-    [phone.t('scanner:macros.carbsG')]: '60',
-    [phone.t('scanner:macros.proteinG')]: '12',
+    [phone.t('nutrition:macros.fatG')]: '8,5',
+    [phone.t('nutrition:macros.carbsG')]: '60',
+    [phone.t('nutrition:macros.proteinG')]: '12',
   };
   for (const [name, text] of Object.entries(fields)) await phone.page.getByRole('textbox', { name }).fill(text);
 }

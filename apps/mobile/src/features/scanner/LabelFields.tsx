@@ -36,7 +36,7 @@ function FieldGroup({ title, hint, children }: { title: string; hint?: string; c
 }
 
 export function NutritionFields({ control }: FieldsProps): ReactElement {
-  const { t } = useTranslation('scanner');
+  const { t } = useTranslation(['scanner', 'nutrition']);
   const basis = useController({ control, name: 'basis', rules: { deps: ['servingG', 'energy', 'proteinG'] } }).field;
   const energyUnit = useController({ control, name: 'energyUnit', rules: { deps: 'energy' } }).field;
   return (
@@ -79,7 +79,7 @@ export function NutritionFields({ control }: FieldsProps): ReactElement {
             key={name}
             control={control}
             name={name}
-            label={t(`macros.${name}`)}
+            label={t(`nutrition:macros.${name}`)}
             unit="g"
             inputMode="decimal"
           />

@@ -22,7 +22,7 @@ interface ServingCardProps {
 
 /** The ring shows the serving's share of the remaining energy, and each bar a macro's share of the serving's. */
 export function ServingCard({ macros, remainingKcal, servingG, grams, ...props }: ServingCardProps): ReactElement {
-  const { t } = useTranslation('scanner');
+  const { t } = useTranslation(['scanner', 'nutrition']);
   const format = useFormat();
   const servingCount = Math.round((grams / servingG) * 100) / 100;
 
@@ -50,7 +50,7 @@ export function ServingCard({ macros, remainingKcal, servingG, grams, ...props }
           {NUTRIENT_KEYS.map((key) => (
             <Meter
               key={key}
-              label={t(`macros.${key}`)}
+              label={t(`nutrition:macros.${key}`)}
               valueText={format.quantity(macros[key], 'g', 1)}
               fraction={(macros[key] * KCAL_PER_GRAM[key]) / Math.max(macros.kcal, 1)}
               color={NUTRIENT_COLORS[key]}

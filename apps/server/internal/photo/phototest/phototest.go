@@ -43,8 +43,8 @@ func AddClockwiseOrientation(data []byte) []byte {
 // DeclareDimensions returns a copy of data whose frame header claims the given size.
 func DeclareDimensions(data []byte, width, height uint16) []byte {
 	changed := bytes.Clone(data)
-	frameHeader := changed[bytes.Index(changed, []byte{0xff, 0xc0}):]
-	binary.BigEndian.PutUint16(frameHeader[5:], height)
-	binary.BigEndian.PutUint16(frameHeader[7:], width)
+	_, frameHeader, _ := bytes.Cut(changed, []byte{0xff, 0xc0})
+	binary.BigEndian.PutUint16(frameHeader[3:], height)
+	binary.BigEndian.PutUint16(frameHeader[5:], width)
 	return changed
 }

@@ -203,11 +203,6 @@ export const scanner = {
     fits_remaining_energy: 'Takes {{percent}}% of the energy you have left today',
     no_energy: 'Adds no energy to your day',
   },
-  macros: {
-    proteinG: 'Protein',
-    carbsG: 'Carbs',
-    fatG: 'Fat',
-  },
   allergens: {
     gluten: 'gluten',
     crustaceans: 'crustaceans',

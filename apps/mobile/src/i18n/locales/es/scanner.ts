@@ -205,11 +205,6 @@ export const scanner: typeof english = {
     fits_remaining_energy: 'Supone el {{percent}} % de la energía que te queda hoy',
     no_energy: 'No aporta energía a tu día',
   },
-  macros: {
-    proteinG: 'Proteínas',
-    carbsG: 'Hidratos',
-    fatG: 'Grasas',
-  },
   allergens: {
     gluten: 'gluten',
     crustaceans: 'crustáceos',
