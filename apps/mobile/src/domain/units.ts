@@ -5,7 +5,7 @@ export type WeightUnit = Weight['unit'];
 export const GRAMS_PER_POUND = 453.59237;
 export const GRAMS_PER_OUNCE = GRAMS_PER_POUND / 16;
 const GRAMS_PER_UNIT: Record<WeightUnit, number> = { kg: 1000, lb: GRAMS_PER_POUND };
-export const METERS_PER_MILE = 1609.344;
+const METERS_PER_MILE = 1609.344;
 export const CENTIMETERS_PER_INCH = 2.54;
 
 export function getWeightUnit(units: UnitSystem): WeightUnit {
