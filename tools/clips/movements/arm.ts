@@ -33,7 +33,7 @@ function createPushdown(tween: Tween, thumb?: Point): Pose {
     pelvis: [0, 0.92, -0.04],
     pitch: 12,
     legs: STANDING.legs,
-    arms: createElbowArc(0.17, tween(62, 160), thumb),
+    arms: createElbowArc(0.17, tween(62, 151), thumb),
   };
 }
 

@@ -144,7 +144,7 @@ export const CARDIO_MOVEMENTS: Movements = {
     },
   },
   shadow_boxing: {
-    camera: [48, 6],
+    camera: [66, 6],
     isCyclic: true,
     duration: 1.6,
     thumbnailProgress: 0.2,

@@ -99,7 +99,7 @@ export const CHEST_PRESS_MOVEMENTS: Movements = {
     equipment: createDumbbellPair,
   },
   kettlebell_floor_press: {
-    camera: [-55, 38],
+    camera: [-22, 36],
     pose: (tween) => ({
       ...SUPINE,
       arms: [

@@ -22,6 +22,7 @@ export function createBridge(pitch: number): Stance {
 export const HIP_EXTENSION_MOVEMENTS: Movements = {
   hip_thrust: {
     camera: [37, 3],
+    thumbnailProgress: 0.3,
     pose: (tween) => ({
       pelvis: offsetPoint(THRUST_SHOULDERS, tween(-50, -90), -0.42),
       pitch: tween(-50, -90),
@@ -36,9 +37,9 @@ export const HIP_EXTENSION_MOVEMENTS: Movements = {
     camera: [78, 6],
     pose: (tween) => ({
       ...createBridge(tween(-89, -119)),
-      arms: { hand: [0.15, 0.95, 0.2], space: 'chest', handShape: 'relaxed', pole: [1, 0, -0.4] },
+      arms: { hand: [0.165, 1, 0.23], space: 'chest', handShape: 'relaxed', pole: [1, 0, -0.4] },
     }),
-    equipment: (body) => createDumbbell(getBodyPoint(body, 'pelvis', [0, 0.94, 0.175]), X_AXIS),
+    equipment: (body) => createDumbbell(getBodyPoint(body, 'pelvis', [0, 1, 0.2]), X_AXIS),
   },
   single_leg_glute_bridge: {
     camera: [78, 6],

@@ -61,7 +61,6 @@ export const PUSH_UP_MOVEMENTS: Movements = {
   },
   wall_push_up: {
     camera: [78, 5],
-    thumbnailProgress: 0.1,
     pose: (tween) => {
       const hand: Point = [0.28, 1.32, 0.72];
       return {
@@ -74,6 +73,7 @@ export const PUSH_UP_MOVEMENTS: Movements = {
   },
   pike_push_up: {
     camera: [54, 8],
+    thumbnailProgress: 0.1,
     pose: (tween) => ({
       pelvis: offsetPoint([0, 0.145, -0.35], tween(23, 42), 0.86),
       pitch: 143,

@@ -44,12 +44,12 @@ export const ROW_MOVEMENTS: Movements = {
     equipment: (body) => createBarbell(body, 0.19),
   },
   dumbbell_row: {
-    camera: [122, 24],
+    camera: [146, 28],
     pose: (tween) => ({ ...BENT_OVER, arms: createBentRowArm(tween, [0.07, -0.22, -0.15], FORWARD) }),
     equipment: createDumbbellPair,
   },
   one_arm_dumbbell_row: {
-    camera: [105, 26],
+    camera: [138, 30],
     pose: (tween) => ({
       pelvis: [0, BENCH_HEIGHT + 0.475, 0],
       pitch: 76,
@@ -60,7 +60,7 @@ export const ROW_MOVEMENTS: Movements = {
     equipment: ({ left }) => [...createDumbbell(left.grip, left.thumbDirection), ...createBench(-0.13, 0.1)],
   },
   kettlebell_row: {
-    camera: [112, 22],
+    camera: [140, 26],
     pose: (tween) => ({
       pelvis: [0, 0.82, -0.15],
       pitch: 55,

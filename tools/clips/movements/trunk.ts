@@ -112,7 +112,7 @@ export const TRUNK_MOVEMENTS: Movements = {
     equipment: (body) => [...createBandAnchor(PALLOF_ANCHOR), ...createBand([PALLOF_ANCHOR, getGripCenter(body)])],
   },
   bird_dog: {
-    camera: [108, 42],
+    camera: [104, 24],
     duration: 3,
     thumbnailProgress: 1,
     pose: (tween) => ({
