@@ -10,11 +10,12 @@ import { useHealthText } from './healthText';
 import { ReadinessSheet } from './ReadinessSheet';
 
 const NARROW_SCREEN_WIDTH = 360;
+const NARROW_RING = { size: 108, strokeWidth: 9 };
 
 export function ReadinessCard({ readiness }: { readiness: Readiness }): ReactElement {
   const { t } = useTranslation('health');
   const text = useHealthText();
-  const ringSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 108 : 124;
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const [openSheet, setOpenSheet] = useState<'details' | 'morningCheck' | null>(null);
   const { score, band, factors, missingInputs } = readiness;
   const closeSheet = (): void => setOpenSheet(null);
@@ -40,27 +41,29 @@ export function ReadinessCard({ readiness }: { readiness: Readiness }): ReactEle
           onPress={() => setOpenSheet('details')}
           style={styles.summary}
         >
-          <ProgressRing fraction={score / 100} gradient={BAND_STYLES[band].gradient} size={ringSize}>
+          <ProgressRing fraction={score / 100} gradient={BAND_STYLES[band].gradient} {...(isNarrow && NARROW_RING)}>
             <Text variant="metric" maxFontSizeMultiplier={1.2} testID="readiness-score" style={styles.score}>
               {score}
             </Text>
-            <Text variant="caption" color="secondary" maxFontSizeMultiplier={1.1}>
+            <Text
+              variant="caption"
+              color="secondary"
+              maxFontSizeMultiplier={1.1}
+              style={isNarrow && styles.narrowLabel}
+            >
               {t('readiness.title')}
             </Text>
           </ProgressRing>
           <Column gap="sm" isFlexible>
-            {factors.map((factor) => {
-              const { label, valueText } = text.factor(factor);
-              return (
-                <Meter
-                  key={factor.input}
-                  label={label}
-                  valueText={valueText}
-                  fraction={factor.points / 100}
-                  color={chartColors.peak}
-                />
-              );
-            })}
+            {factors.map((factor) => (
+              <Meter
+                key={factor.input}
+                label={t(`readiness.inputs.${factor.input}`)}
+                valueText={text.factor(factor).valueText}
+                fraction={factor.points / 100}
+                color={chartColors.peak}
+              />
+            ))}
             {factors.every(({ origin }) => origin === 'rating') && (
               <Text variant="caption" color="secondary">
                 {t('readiness.ratingsOnly')}
@@ -82,5 +85,6 @@ export function ReadinessCard({ readiness }: { readiness: Readiness }): ReactEle
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  narrowLabel: { fontSize: 11, lineHeight: 14 },
   score: { fontSize: 38, lineHeight: 42, letterSpacing: -1 },
 });

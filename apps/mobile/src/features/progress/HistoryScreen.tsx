@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   Column,
   EmptyState,
@@ -12,48 +13,42 @@ import {
   QueryView,
   Screen,
   SectionHeader,
-  Text,
   useContentPadding,
 } from '@/components';
 import { MAX_EFFORT_THRESHOLD } from '@/domain/adaptation/thresholds';
 import { groupBy } from '@/domain/collections';
-import { joinDetails, useTrainingText } from '@/features/training/trainingText';
+import { DayLabel } from '@/features/plan/DayLabel';
+import { openSession } from '@/features/plan/navigation';
+import { describePerformedSets } from '@/features/training/describePerformedSets';
+import { useTrainingText } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
 import { useLocalQuery } from '@/providers/useLocalQuery';
 import { spacing } from '@/theme';
 import { loadHistory, type HistoryItem } from './queries';
 
-function HistoryRow({
-  item: { log, checkIn, setCount, liftedKilograms, runMeters },
-}: {
-  item: HistoryItem;
-}): ReactElement {
-  const { t } = useTranslation(['progress', 'training']);
+function HistoryRow({ item: { log, checkIn, sets } }: { item: HistoryItem }): ReactElement {
+  const { t } = useTranslation('progress');
   const format = useFormat();
   const text = useTrainingText();
   return (
     <ListRow
-      leading={
-        <Column gap="none" align="center" style={{ minWidth: 36 }}>
-          <Text variant="caption" color="secondary">
-            {format.date(log.date, 'weekdayShort')}
-          </Text>
-          <Text variant="heading">{format.date(log.date, 'day')}</Text>
-        </Column>
-      }
+      leading={<DayLabel date={log.date} />}
       title={text.sessionTitle(log.prescription)}
-      subtitle={joinDetails(
-        runMeters > 0 && format.distance(runMeters),
-        setCount > 0 && t('training:setCount', { count: setCount }),
-        liftedKilograms > 0 && format.weight({ value: liftedKilograms, unit: 'kg' }, 0),
-      )}
+      subtitle={describePerformedSets(format, log.prescription, sets)}
       trailing={
-        <Pill
-          label={checkIn ? t('history.effort', { effort: checkIn.effort }) : t('history.unrated')}
-          tone={checkIn && checkIn.effort >= MAX_EFFORT_THRESHOLD ? 'effort' : 'neutral'}
-        />
+        checkIn ? (
+          <View accessible role="img" aria-label={t('history.effort', { effort: checkIn.effort })}>
+            <Pill
+              icon="flame"
+              label={String(checkIn.effort)}
+              tone={checkIn.effort >= MAX_EFFORT_THRESHOLD ? 'effort' : 'neutral'}
+            />
+          </View>
+        ) : (
+          <Pill label={t('history.unrated')} />
+        )
       }
-      onPress={() => router.push({ pathname: '/session/[sessionId]', params: { sessionId: log.sessionId } })}
+      onPress={() => openSession(log.sessionId)}
     />
   );
 }

@@ -1,4 +1,4 @@
-import type { BodyWeight, CheckIn, SessionLog } from '@/api/schema.gen';
+import type { BodyWeight, CheckIn, LoggedSet, SessionLog } from '@/api/schema.gen';
 import { EXERCISE_CATALOG } from '@/catalog/exercises';
 import type { QueryContext, RecordReader } from '@/database';
 import { addDays } from '@/domain/calendar';
@@ -30,9 +30,8 @@ export interface ProgressCharts {
 export interface HistoryItem {
   log: SessionLog;
   checkIn: CheckIn | null;
-  setCount: number;
-  liftedKilograms: number;
-  runMeters: number;
+  /** The working sets. */
+  sets: LoggedSet[];
 }
 
 /** Returns the finished sessions of every goal. */
@@ -66,14 +65,9 @@ export async function loadHistory({ reader }: QueryContext): Promise<HistoryItem
   const logs = sortBy(await loadFinishedSessions(reader), ({ date, startedAt }) => date + startedAt).reverse();
   const checkIns = new Map((await reader.listRecords('checkIn')).map((checkIn) => [checkIn.sessionId, checkIn]));
   const setsBySession = groupBy(await reader.listRecords('loggedSet'), ({ sessionId }) => sessionId);
-  return logs.map((log) => {
-    const sets = setsBySession.get(log.sessionId) ?? [];
-    return {
-      log,
-      checkIn: checkIns.get(log.sessionId) ?? null,
-      setCount: countStrengthSets(sets),
-      liftedKilograms: sumLiftedKilograms(sets),
-      runMeters: sumRunMeters(sets),
-    };
-  });
+  return logs.map((log) => ({
+    log,
+    checkIn: checkIns.get(log.sessionId) ?? null,
+    sets: setsBySession.get(log.sessionId)?.filter(isWorkingSet) ?? [],
+  }));
 }

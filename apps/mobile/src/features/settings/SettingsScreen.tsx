@@ -15,7 +15,6 @@ import {
 } from '@/components';
 import { SyncSettingsRow } from '@/features/account/SyncSettingsRow';
 import { useServices } from '@/services/services';
-import { useSessionStore } from '@/store/sessionStore';
 import { spacing, type Tone } from '@/theme';
 import { PreferencesCard } from './PreferencesCard';
 
@@ -36,9 +35,8 @@ function PageRow({ page, path = `/settings/${page}`, ...props }: PageRowProps): 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation(['settings', 'reminders', 'health']);
   const { healthSource } = useServices();
-  const email = useSessionStore((state) => state.account?.email);
   return (
-    <Screen header={<NavigationHeader title={t('title')} subtitle={email} />}>
+    <Screen header={<NavigationHeader title={t('title')} />}>
       <ListCard>
         <PageRow page="profile" icon="person" tone="recovery" />
         <PageRow page="diet" icon="nutrition" tone="nutrition" />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BrandMark, Button, Card, Column, Row, Text } from '@/components';
 import type { PlanSession } from '@/domain/adaptation/planView';
-import { openSession } from './cardParts';
+import { openSession } from '@/features/plan/navigation';
 
 interface GoalCardProps {
   kind: 'no_goal' | 'goal_day' | 'goal_passed' | 'goal_finished';
@@ -32,7 +32,7 @@ export function GoalCard({ kind, event }: GoalCardProps): ReactElement {
           onPress={() => router.push(needsResult ? '/goal/result' : '/onboarding')}
         />
         {kind === 'goal_day' && event && (
-          <Button label={t('goal.guidance')} variant="secondary" onPress={() => openSession(event)} />
+          <Button label={t('goal.guidance')} variant="secondary" onPress={() => openSession(event.id)} />
         )}
         {kind === 'goal_finished' && (
           <Button label={t('goal.summary')} variant="secondary" onPress={() => router.push('/goal/result')} />

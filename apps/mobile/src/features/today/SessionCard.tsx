@@ -6,11 +6,16 @@ import type { PlanSession, PlanView } from '@/domain/adaptation/planView';
 import { LOW_READINESS_LIMIT } from '@/domain/readiness/readiness';
 import { AdjustmentRow } from '@/features/adjustments/AdjustmentRow';
 import { ExerciseThumbnail } from '@/features/library/ExerciseThumbnail';
+import { openSession } from '@/features/plan/navigation';
+import { loadPerformedSets } from '@/features/plan/queries';
 import { keepPlannedSession } from '@/features/training/commands';
+import { describePerformedSets } from '@/features/training/describePerformedSets';
 import { useTrainingText } from '@/features/training/trainingText';
+import { useFormat } from '@/i18n/useFormat';
 import { useCommand } from '@/providers/useCommand';
+import { useLocalQuery } from '@/providers/useLocalQuery';
 import { spacing } from '@/theme';
-import { CardOverline, EmergencyButton, NextSessionRow, openSession, StartButton } from './cardParts';
+import { CardOverline, EmergencyButton, NextSessionRow, StartButton } from './cardParts';
 
 interface SessionCardProps {
   kind: 'planned' | 'low_readiness' | 'in_progress' | 'finished';
@@ -26,6 +31,17 @@ function useStatusPill({ kind, session }: SessionCardProps): ComponentProps<type
   return session.adjustments.length > 0
     ? { label: t('status.adjusted'), tone: 'effort', icon: 'options' }
     : { label: t('status.asPlanned'), tone: 'nutrition', icon: 'checkmark' };
+}
+
+/** Describes what was done once the session has finished, and until then what is prescribed. */
+function useSessionSummary({ kind, session: { id, prescription } }: SessionCardProps): string {
+  const format = useFormat();
+  const text = useTrainingText();
+  const sessionIds = kind === 'finished' ? [id] : [];
+  const query = useLocalQuery(['todayPerformedSets', sessionIds], (context) => loadPerformedSets(context, sessionIds));
+  return kind === 'finished'
+    ? describePerformedSets(format, prescription, query.data?.[id] ?? [])
+    : text.sessionSummary(prescription);
 }
 
 function SessionActions({ kind, plan, session }: SessionCardProps): ReactElement {
@@ -61,7 +77,7 @@ function SessionActions({ kind, plan, session }: SessionCardProps): ReactElement
           </Text>
           {plan.nextSession && <Divider />}
           <NextSessionRow session={plan.nextSession} />
-          <Button label={t('viewSummary')} variant="secondary" onPress={() => openSession(session)} />
+          <Button label={t('viewSummary')} variant="secondary" onPress={() => openSession(session.id)} />
         </Column>
       );
   }
@@ -72,15 +88,16 @@ export function SessionCard(props: SessionCardProps): ReactElement {
   const { t } = useTranslation('today');
   const text = useTrainingText();
   const { prescription } = session;
+  const summary = useSessionSummary(props);
   const firstExerciseId = (prescription.endurance ?? prescription.exercises[0])?.exerciseId;
   return (
     <Card testID="today-card">
       <CardOverline plan={plan} status={useStatusPill(props)} />
-      <Touchable onPress={() => openSession(session)} style={styles.summary}>
+      <Touchable onPress={() => openSession(session.id)} style={styles.summary}>
         <Column gap="none" isFlexible>
           <Text variant="heading">{text.sessionTitle(prescription)}</Text>
           <Text variant="caption" color="secondary">
-            {text.sessionSummary(prescription)}
+            {summary}
           </Text>
         </Column>
         {firstExerciseId && <ExerciseThumbnail exerciseId={firstExerciseId} size={58} />}

@@ -4,14 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, ListRow, Pill, Row, Text } from '@/components';
 import type { PlanSession, PlanView } from '@/domain/adaptation/planView';
+import { openSession } from '@/features/plan/navigation';
 import { startSession } from '@/features/training/commands';
 import { joinDetails, useTrainingText } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
 import { useCommand } from '@/providers/useCommand';
-
-export function openSession({ id }: PlanSession): void {
-  router.push({ pathname: '/session/[sessionId]', params: { sessionId: id } });
-}
 
 /** The current week and phase, beside the day's status. */
 export function CardOverline({ plan, status }: { plan: PlanView; status: ComponentProps<typeof Pill> }): ReactElement {
@@ -31,15 +28,16 @@ export function CardOverline({ plan, status }: { plan: PlanView; status: Compone
 }
 
 export function NextSessionRow({ session }: { session: PlanSession | null }): ReactElement | null {
-  const { t } = useTranslation(['today', 'training']);
+  const { t } = useTranslation('today');
+  const text = useTrainingText();
   const format = useFormat();
   if (!session) return null;
   return (
     <ListRow
       icon="calendar"
-      title={t(`training:title.${session.prescription.titleCode}`)}
+      title={text.sessionTitle(session.prescription)}
       subtitle={t('next', { date: format.inlineDate(session.date, 'full') })}
-      onPress={() => openSession(session)}
+      onPress={() => openSession(session.id)}
     />
   );
 }

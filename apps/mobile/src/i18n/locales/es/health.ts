@@ -24,7 +24,7 @@ export const health: typeof english = {
     inputs: {
       sleep: 'Sueño',
       hrv: 'VFC',
-      rhr: 'Pulso en reposo',
+      rhr: 'Pulso',
       energy: 'Energía',
     },
     sleepQuality: 'Calidad del sueño',
