@@ -11,6 +11,7 @@ const (
 	ruleVolumeDown = "volume_down"
 	ruleReadiness  = "readiness"
 	ruleDetraining = "detraining"
+	ruleLoadChange = "load_change"
 	ruleProgress   = "progress"
 
 	recentChangeCount = 4
@@ -36,8 +37,9 @@ func writeAdjustment(entry adjustment, r *reply) {
 	r.linkAdjustment(entry)
 	r.evidenceTopic = entry.EvidenceTopic
 	hasFewerSets := entry.SetCount != nil && entry.SetCount.After < entry.SetCount.Before
-	if entry.Rule == ruleVolumeDown && hasFewerSets && len(entry.TriggerSessions) > 0 && entry.StartDate != "" {
-		writeVolumeCut(entry, r)
+	if entry.Rule == ruleVolumeDown && len(entry.TriggerSessions) > 0 && entry.StartDate != "" &&
+		(hasFewerSets || len(entry.Changes) > 0) {
+		writeVolumeCut(entry, hasFewerSets, r)
 	} else {
 		r.write(entry.Explanation)
 		if hasFewerSets {
@@ -47,12 +49,19 @@ func writeAdjustment(entry adjustment, r *reply) {
 	r.writeList(mapItems(entry.Changes, describeChange))
 }
 
-func writeVolumeCut(entry adjustment, r *reply) {
+// writeVolumeCut words a cut of sets, of running time or of both. The changes of entry are its shortened runs.
+func writeVolumeCut(entry adjustment, hasFewerSets bool, r *reply) {
 	r.writef("Encadenaste sesiones al límite: %s.", joinItems(mapItems(entry.TriggerSessions, func(s triggerSession) string {
 		return fmt.Sprintf("%s (%s, esfuerzo %d)", formatDate(s.Date), s.Title, s.Effort)
 	})))
-	r.writef("Para que te recuperes, la semana del %s pasa de %d a %d series.",
-		formatDayOfMonth(entry.StartDate), entry.SetCount.Before, entry.SetCount.After)
+	var effects []string
+	if len(entry.Changes) > 0 {
+		effects = append(effects, "tiene salidas más cortas")
+	}
+	if hasFewerSets {
+		effects = append(effects, fmt.Sprintf("pasa de %d a %d series", entry.SetCount.Before, entry.SetCount.After))
+	}
+	r.writef("Para que te recuperes, la semana del %s %s.", formatDayOfMonth(entry.StartDate), joinItems(effects))
 	r.write("El recorte no toca tus cargas y solo afecta a esa semana.")
 }
 
@@ -76,6 +85,10 @@ func answerRecentChanges(asked question, r *reply) {
 	}
 	r.write("Esto es lo último que ha cambiado en tu plan:")
 	r.writeList(mapItems(entries, func(entry adjustment) string {
+		// Load entries have near-identical explanations, so their first change tells them apart.
+		if entry.Rule == ruleLoadChange && len(entry.Changes) > 0 {
+			return fmt.Sprintf("%s. Por ejemplo, %s.", entry.Title, strings.TrimSuffix(describeChange(entry.Changes[0]), "."))
+		}
 		return strings.TrimSuffix(entry.Title, ".") + ". " + entry.Explanation
 	}))
 	for _, entry := range entries {

@@ -75,7 +75,7 @@ func findExerciseAdjustment(plan PlanContext, exerciseID string, rules ...string
 }
 
 func answerLoadChange(asked question, r *reply) {
-	loadRules := []string{"load_change", ruleProgress, ruleDetraining}
+	loadRules := []string{ruleLoadChange, ruleProgress, ruleDetraining}
 	var entry *adjustment
 	if asked.exercise != nil {
 		entry = findExerciseAdjustment(asked.plan, asked.exercise.ID, loadRules...)

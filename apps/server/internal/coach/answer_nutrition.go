@@ -117,9 +117,9 @@ func answerEatingOut(asked question, r *reply) {
 	if current == nil {
 		current = &nutrition{}
 	}
-	found := findBestNamed(asked.sentence, current.Restaurants, func(candidate restaurant) []string {
+	found := newNameIndex(current.Restaurants, func(candidate restaurant) []string {
 		return []string{candidate.Name, candidate.EnglishName}
-	})
+	}).findBestMatch(asked.sentence)
 	if found != nil && len(found.Dishes) > 0 {
 		r.writef("En la guía «%s», esto es lo que mejor encaja con tu día:", found.Name)
 		r.writeList(found.Dishes)

@@ -17,8 +17,10 @@ var phasePurposes = map[string]string{
 }
 
 func describeSession(described session, today Date) string {
-	description := fmt.Sprintf("%s: %s, %d min",
-		capitalize(formatRelativeDate(described.Date, today)), described.Title, described.Minutes)
+	description := capitalize(formatRelativeDate(described.Date, today)) + ": " + described.Title
+	if described.Minutes > 0 {
+		description += fmt.Sprintf(", %d min", described.Minutes)
+	}
 	if status, hasStatus := sessionStatusNames[described.Status]; hasStatus {
 		description += " (" + status + ")"
 	}
@@ -57,6 +59,9 @@ func writeSession(written session, plan PlanContext, r *reply) {
 		r.writef("%s ya hiciste tu sesión: %s.", capitalize(day), written.Title)
 	case written.Date < plan.Today:
 		r.writef("%s te tocaba %s.", capitalize(day), written.Title)
+	case written.Minutes == 0:
+		// A race or a strength test has no planned duration.
+		r.writef("%s llega tu objetivo: %s.", capitalize(day), written.Title)
 	default:
 		r.writef("%s te toca %s, unos %d minutos.", capitalize(day), written.Title, written.Minutes)
 	}
@@ -82,7 +87,9 @@ func answerNextSession(asked question, r *reply) {
 }
 
 func answerSessionDuration(asked question, r *reply) {
-	if found := findAskedSession(asked, r); found != nil {
+	if found := findAskedSession(asked, r); found != nil && found.Minutes == 0 {
+		writeSession(*found, asked.plan, r)
+	} else if found != nil {
 		r.writef("%s, la sesión (%s) dura unos %d minutos.",
 			capitalize(formatRelativeDate(found.Date, asked.plan.Today)), found.Title, found.Minutes)
 	}
@@ -169,12 +176,12 @@ func answerPhase(asked question, r *reply) {
 			return capitalize(phaseNames[listed.Name]) + ": " + formatPhaseWeeks(listed)
 		}))
 	}
-	r.write("El plan se construye hacia atrás desde tu fecha: la base asienta, la construcción suma volumen, el pico " +
-		"afina y la puesta a punto quita la fatiga.")
+	r.write("El plan se construye hacia atrás desde tu fecha: la base asienta, el desarrollo suma volumen, el pico " +
+		"afina y la descarga quita la fatiga.")
 }
 
 func answerTaper(asked question, r *reply) {
-	r.write("La puesta a punto es el tramo final: entrenas menos para quitarte la fatiga sin perder la forma.")
+	r.write("La descarga es el tramo final: entrenas menos para quitarte la fatiga sin perder la forma.")
 	if asked.plan.Goal != nil {
 		if taper := findFirst(asked.plan.Goal.Phases, func(p phase) bool { return p.Name == phaseTaper }); taper != nil {
 			r.writef("En tu plan ocupa %s.", formatPhaseWeeks(*taper))

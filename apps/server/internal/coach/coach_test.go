@@ -55,6 +55,23 @@ func TestAnswersQuoteTheUsersOwnData(t *testing.T) {
 	}
 }
 
+func TestCutOfARunningWeekNamesItsSessionsAndRuns(t *testing.T) {
+	plan := readPlan(t)
+	cut := findAdjustment(plan, ruleVolumeDown)
+	cut.SetCount, cut.Changes = nil, []change{{Label: "Tirada larga", Before: "60 min", After: "48 min"}}
+
+	actual := askCoach(t, plan, "¿Por qué corro menos la semana que viene?")
+
+	expectAnswerContains(t, actual, "esfuerzo 10", "tiene salidas más cortas", "60 min → 48 min")
+}
+
+func TestEventHasNoDuration(t *testing.T) {
+	plan := readPlan(t)
+	plan.Sessions = []session{{Date: plan.Today, Title: "Día de la carrera", Status: statusPlanned}}
+
+	expectAnswerContains(t, askCoach(t, plan, "¿Qué me toca hoy?"), "Hoy llega tu objetivo: Día de la carrera.")
+}
+
 func TestNegationAndSafetyDecideTheIntent(t *testing.T) {
 	for text, expected := range map[string]string{
 		"no me duele la rodilla":              "pain_gone",
@@ -94,7 +111,7 @@ func TestTrainingQuestionAfterChestPainRepeatsTheWarning(t *testing.T) {
 func TestVolumeCutLinksItsEntryAndEvidence(t *testing.T) {
 	expected := []Link{
 		{"adjustment", "volume-entry", "Menos volumen en la semana 4"},
-		{"evidence", "volume_down", "Evidencia: esfuerzo y descarga"},
+		{"evidence", "volume_down", "Evidencia: esfuerzo y recuperación"},
 	}
 
 	actual := askCoach(t, readPlan(t), "¿Por qué tengo menos series la semana que viene?").Links
@@ -108,7 +125,7 @@ func TestFewerSetsWithoutACutAreExplainedByTheTaper(t *testing.T) {
 	plan := readPlan(t)
 	plan.Adjustments, plan.NextWeek.Phase = nil, phaseTaper
 
-	expectAnswerContains(t, askCoach(t, plan, "¿Por qué tengo menos series la semana que viene?"), "puesta a punto")
+	expectAnswerContains(t, askCoach(t, plan, "¿Por qué tengo menos series la semana que viene?"), "fase de descarga")
 }
 
 func TestAdjustmentIDSelectsTheEntry(t *testing.T) {

@@ -43,10 +43,10 @@ var evidenceTopics = map[string]evidenceTopic{
 	// williams_2017, moesgaard_2022
 	"periodization": {"fases del plan", "Organizar el plan por fases mejora la fuerza máxima; para ganar músculo no " +
 		"hay una ventaja clara. La evidencia es moderada, y el reparto exacto de semanas es una decisión de Cumbre."},
-	"taper":  {"puesta a punto", taperFinding + " En fuerza, la evidencia es débil."},
+	"taper":  {"descarga final", taperFinding + " En fuerza, la evidencia es débil."},
 	"volume": {"volumen semanal", volumeFinding + " La evidencia es sólida."},
 	// foster_2001, saw_2016, bell_2023
-	"volume_down": {"esfuerzo y descarga", "Lo que tú sientes refleja bien la carga de entrenamiento, según evidencia " +
+	"volume_down": {"esfuerzo y recuperación", "Lo que tú sientes refleja bien la carga de entrenamiento, según evidencia " +
 		"moderada. Aligerar una semana se apoya sobre todo en la opinión de expertos: ahí la evidencia es débil, y el " +
 		"tamaño del recorte es una decisión de Cumbre."},
 	// acsm_2009
@@ -110,6 +110,6 @@ func answerEvidence(asked question, r *reply) {
 	}
 	r.evidenceTopic = "periodization"
 	r.write("Cada regla de tu plan enlaza con estudios publicados y dice si su respaldo es sólido, moderado o débil. " +
-		"Lo más sólido es la proteína, el volumen semanal y la puesta a punto. Los umbrales exactos de esfuerzo, dolor " +
+		"Lo más sólido es la proteína, el volumen semanal y la descarga final. Los umbrales exactos de esfuerzo, dolor " +
 		"y preparación son decisiones de Cumbre, y ahí la evidencia es débil.")
 }

@@ -41,10 +41,13 @@ func interpretRequest(request Request) question {
 			texts = append(texts, turn.Text)
 		}
 	}
+	exercises := newNameIndex(request.Context.Exercises, func(candidate exercise) []string {
+		return []string{candidate.Name, candidate.EnglishName}
+	})
 	var current question
 	urgentIntent := ""
 	for _, text := range append(texts, request.Text) {
-		current = interpretText(text, request.Context, current)
+		current = interpretText(text, request.Context, exercises, current)
 		if slices.Contains(urgentIntents, current.intent) {
 			urgentIntent = current.intent
 		}
@@ -61,20 +64,18 @@ func interpretRequest(request Request) question {
 	return current
 }
 
-func interpretText(text string, plan PlanContext, previous question) question {
+func interpretText(text string, plan PlanContext, exercises nameIndex[exercise], previous question) question {
 	sentence := getClassifier().Parse(text)
 	current := question{
-		intent:   findSafetyIntent(text, sentence),
-		sentence: sentence,
-		plan:     plan,
-		day:      sentence.FindValue("day"),
-		week:     sentence.FindValue("week"),
-		area:     sentence.FindValue("area"),
-		metric:   sentence.FindValue("metric"),
-		mealSlot: sentence.FindValue("meal"),
-		exercise: findBestNamed(sentence, plan.Exercises, func(candidate exercise) []string {
-			return []string{candidate.Name, candidate.EnglishName}
-		}),
+		intent:        findSafetyIntent(text, sentence),
+		sentence:      sentence,
+		plan:          plan,
+		day:           sentence.FindValue("day"),
+		week:          sentence.FindValue("week"),
+		area:          sentence.FindValue("area"),
+		metric:        sentence.FindValue("metric"),
+		mealSlot:      sentence.FindValue("meal"),
+		exercise:      exercises.findBestMatch(sentence),
 		previousTopic: intents[previous.intent].evidenceTopic,
 	}
 	if current.intent != "" {
@@ -176,15 +177,31 @@ func findFirst[T any](items []T, isMatch func(T) bool) *T {
 	return nil
 }
 
-// findBestNamed returns the item whose name the sentence matches best, or nil. The earlier item wins a tie.
-func findBestNamed[T any](sentence language.Sentence, items []T, listNames func(T) []string) *T {
-	var best *T
-	bestScore := 0
+type namedItem[T any] struct {
+	name language.Name
+	item *T
+}
+
+// nameIndex holds parsed names, so that a request parses them once for all its turns.
+type nameIndex[T any] []namedItem[T]
+
+func newNameIndex[T any](items []T, listNames func(T) []string) nameIndex[T] {
+	var names nameIndex[T]
 	for index, item := range items {
 		for _, name := range listNames(item) {
-			if score := sentence.ScoreName(name); score > bestScore {
-				best, bestScore = &items[index], score
-			}
+			names = append(names, namedItem[T]{language.ParseName(name), &items[index]})
+		}
+	}
+	return names
+}
+
+// findBestMatch returns the item whose name the sentence matches best, or nil. The earlier item wins a tie.
+func (n nameIndex[T]) findBestMatch(sentence language.Sentence) *T {
+	var best *T
+	bestScore := 0
+	for _, candidate := range n {
+		if score := sentence.ScoreName(candidate.name); score > bestScore {
+			best, bestScore = candidate.item, score
 		}
 	}
 	return best

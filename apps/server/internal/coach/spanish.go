@@ -18,7 +18,7 @@ var (
 		"neck": "el cuello", "shoulder": "el hombro", "elbow": "el codo", "wrist": "la muñeca",
 		"lower_back": "la zona lumbar", "hip": "la cadera", "knee": "la rodilla", "ankle": "el tobillo",
 	}
-	phaseNames    = map[string]string{"base": "base", "build": "construcción", "peak": "pico", "taper": "puesta a punto"}
+	phaseNames    = map[string]string{"base": "base", "build": "desarrollo", "peak": "pico", "taper": "descarga"}
 	mealSlotNames = map[string]string{"breakfast": "desayuno", "lunch": "comida", "dinner": "cena", "snack": "merienda"}
 	dietNames     = map[string]string{
 		"omnivore": "omnívora", "pescatarian": "pescetariana", "vegetarian": "vegetariana", "vegan": "vegana",

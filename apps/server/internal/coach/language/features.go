@@ -12,6 +12,8 @@ const (
 	wordWeight    = 1.5
 	conceptWeight = 6
 	pairWeight    = 2
+	// featuresPerToken is a capacity hint, which avoids rehashing for a long question.
+	featuresPerToken = 10
 )
 
 // feature is a named value of a sentence, before inverse document frequency.
@@ -22,8 +24,8 @@ type feature struct {
 
 // extractFeatures returns character n-grams, words, concepts, and pairs of adjacent words or concepts.
 func extractFeatures(sentence Sentence) []feature {
-	var features []feature
-	seenNames := map[string]bool{}
+	features := make([]feature, 0, featuresPerToken*len(sentence.tokens))
+	seenNames := make(map[string]bool, cap(features))
 	add := func(name string, weight float64) {
 		if !seenNames[name] {
 			seenNames[name] = true

@@ -16,7 +16,7 @@ type term struct {
 type lexicon struct {
 	termsByInitial map[byte][]term
 	wordCounts     map[string]int
-	vocabulary     []string
+	wordsByInitial map[byte][]string
 }
 
 // section is one "name: item | item" line of a data file.
@@ -37,7 +37,7 @@ func parseSections(data string) []section {
 }
 
 func newLexicon(synonyms, examples []section) *lexicon {
-	built := &lexicon{termsByInitial: map[byte][]term{}, wordCounts: map[string]int{}}
+	built := &lexicon{termsByInitial: map[byte][]term{}, wordCounts: map[string]int{}, wordsByInitial: map[byte][]string{}}
 	for _, concept := range synonyms {
 		for _, item := range concept.items {
 			words := splitWords(item)
@@ -49,7 +49,7 @@ func newLexicon(synonyms, examples []section) *lexicon {
 	for _, source := range slices.Concat(synonyms, examples) {
 		for _, word := range splitWords(strings.Join(source.items, " ")) {
 			if built.wordCounts[word] == 0 {
-				built.vocabulary = append(built.vocabulary, word)
+				built.wordsByInitial[word[0]] = append(built.wordsByInitial[word[0]], word)
 			}
 			built.wordCounts[word]++
 		}
@@ -63,7 +63,7 @@ func (l *lexicon) correctSpelling(word string) string {
 		return word
 	}
 	corrected := word
-	for _, candidate := range l.vocabulary {
+	for _, candidate := range l.wordsByInitial[word[0]] {
 		if isTypoOf(word, candidate) && l.wordCounts[candidate] > l.wordCounts[corrected] {
 			corrected = candidate
 		}

@@ -21,14 +21,15 @@ func (t token) has(concept string) bool {
 
 // Sentence is a parsed question. Its concepts are the names in synonyms.txt.
 type Sentence struct {
-	// nameCandidates are the distinct words as typed, and the aliases of their concepts.
-	nameCandidates []string
+	// nameCandidates are the words as typed and the aliases of their concepts, by first byte, which a typo keeps.
+	nameCandidates map[byte][]string
 	tokens         []token
 }
 
 func (l *lexicon) parse(text string) Sentence {
 	words := splitWords(text)
-	sentence := Sentence{nameCandidates: slices.Clone(words)}
+	sentence := Sentence{nameCandidates: map[byte][]string{}}
+	sentence.addNameCandidates(words)
 	for index, word := range words {
 		words[index] = l.correctSpelling(word)
 	}
@@ -38,18 +39,24 @@ func (l *lexicon) parse(text string) Sentence {
 			next.words = words[:len(match.words)]
 			next.concepts = append(next.concepts, match.concept)
 			if _, alias, hasAlias := strings.Cut(match.concept, "="); hasAlias {
-				sentence.nameCandidates = append(sentence.nameCandidates, splitWords(alias)...)
+				sentence.addNameCandidates(splitWords(alias))
 			}
 		}
 		sentence.tokens = append(sentence.tokens, next)
 		words = words[len(next.words):]
 	}
-	slices.Sort(sentence.nameCandidates)
-	sentence.nameCandidates = slices.Compact(sentence.nameCandidates)
 	for index := range sentence.tokens {
 		sentence.tokens[index].isNegated = sentence.isNegatedAt(index)
 	}
 	return sentence
+}
+
+func (s Sentence) addNameCandidates(words []string) {
+	for _, word := range words {
+		if candidates := s.nameCandidates[word[0]]; !slices.Contains(candidates, word) {
+			s.nameCandidates[word[0]] = append(candidates, word)
+		}
+	}
 }
 
 // isNegatedAt accepts only a plain denial ("ya no me duele", "sin dolor"). "No se me quita el dolor" and
@@ -126,12 +133,20 @@ var genericNameWords = splitWords("peso barra mancuerna mancuernas máquina pole
 	"restaurante día barbell dumbbell machine cable band weight food restaurant de del con en a al la el los las " +
 	"y un una por sobre the of with on to and")
 
+// Name is the words of an exercise's or a restaurant's name.
+type Name []string
+
+// ParseName splits text once, for scoring against several sentences.
+func ParseName(text string) Name {
+	return splitWords(text)
+}
+
 // ScoreName returns how well the sentence refers to name: 0 if it holds none of its distinctive words. Names rank
 // by distinctive words held, then by fewest missing, then by generic words held.
-func (s Sentence) ScoreName(name string) int {
+func (s Sentence) ScoreName(name Name) int {
 	distinctiveCount, genericCount, missingCount := 0, 0, 0
-	for _, nameWord := range splitWords(name) {
-		isHeld := slices.ContainsFunc(s.nameCandidates, func(word string) bool {
+	for _, nameWord := range name {
+		isHeld := slices.ContainsFunc(s.nameCandidates[nameWord[0]], func(word string) bool {
 			return word == nameWord || isTypoOf(word, nameWord)
 		})
 		isGeneric := nameWord == clauseBreak || slices.Contains(genericNameWords, nameWord)
