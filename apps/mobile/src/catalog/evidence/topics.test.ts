@@ -10,5 +10,5 @@ it('cites every source in a topic', () => {
 it('stores each DOI without a resolver prefix', () => {
   const dois = Object.values(EVIDENCE_SOURCES).flatMap(({ doi }) => doi ?? []);
 
-  expect(dois.filter((doi) => !/^10\.\d{4,}\/[\w.-]+$/.test(doi))).toEqual([]);
+  expect(dois.filter((doi) => !/^10\.\d{4,}\/[\w./-]+$/.test(doi))).toEqual([]);
 });

@@ -11,6 +11,8 @@ import { openAdjustment } from './AdjustmentRow';
 import { describeAdjustment } from './describeAdjustment';
 import { isWeekReduction } from './logFilters';
 import { getAdjustmentStyle } from './ruleStyle';
+import { describeOrigin } from './wording/causes';
+import { createWordingContext } from './wording/context';
 
 const HIGHLIGHT_STYLE = { borderWidth: 2, borderColor: chartColors.adjusted };
 
@@ -34,7 +36,8 @@ export function EntryCard({ entry: { adjustment, earlierRevisions } }: { entry: 
           <Text variant="caption" color="secondary">
             {joinDetails(
               format.time(adjustment.createdAt),
-              earlierRevisions.length > 0 ? t('log.revised') : t(`log.origin.${adjustment.rule}`),
+              describeOrigin(adjustment, createWordingContext(format)),
+              earlierRevisions.length > 0 && t('log.revised'),
             )}
           </Text>
         </Column>

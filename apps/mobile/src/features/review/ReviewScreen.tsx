@@ -27,7 +27,7 @@ import { VolumeCard } from './VolumeCard';
 function ReviewView({ review: { week, summary }, adjustments }: ReviewDetail): ReactElement {
   const { t } = useTranslation(['review', 'training']);
   const training = useTrainingText();
-  const { headline, sessions, sentences } = describeReview(summary, useFormat());
+  const { headline, sentences } = describeReview(summary, useFormat());
   return (
     <>
       <Card>
@@ -39,9 +39,6 @@ function ReviewView({ review: { week, summary }, adjustments }: ReviewDetail): R
             </Text>
             <Text role="heading" variant="heading">
               {headline}
-            </Text>
-            <Text variant="caption" color="secondary">
-              {sessions}
             </Text>
           </Column>
         </Row>

@@ -7,7 +7,7 @@ import { MAX_EFFORT_THRESHOLD } from '@/domain/adaptation/thresholds';
 import { DetailCard } from '@/features/adjustments/detail/DetailCard';
 import { joinDetails } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
-import { chartColors } from '@/theme';
+import { chartColors, MIN_TOUCH_SIZE } from '@/theme';
 import { formatVolumes } from './reviewText';
 
 function getFraction(performed: number, planned: number): number {
@@ -21,7 +21,10 @@ function SessionBar({ session }: { session: ReviewSession }): ReactElement {
   const measure = planned.minutes > 0 ? 'minutes' : 'setCount';
   const isAdded = planned[measure] === 0;
   return (
-    <Touchable onPress={() => router.push({ pathname: '/session/[sessionId]', params: { sessionId } })}>
+    <Touchable
+      style={{ minHeight: MIN_TOUCH_SIZE }}
+      onPress={() => router.push({ pathname: '/session/[sessionId]', params: { sessionId } })}
+    >
       <Column gap="xs">
         <Row>
           <Column gap="none" isFlexible>

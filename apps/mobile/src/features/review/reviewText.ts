@@ -9,8 +9,6 @@ const LOW_RATING = 5;
 
 interface ReviewText {
   headline: string;
-  /** 3 of 4 sessions */
-  sessions: string;
   sentences: string;
 }
 
@@ -44,7 +42,6 @@ export function describeReview(summary: ReviewSummary, format: Formatter): Revie
   const isEffortHigh = (ratings?.effort ?? 0) > PROGRESS_MAX_MEAN_EFFORT;
   return {
     headline: t(`headline.${headline}`),
-    sessions: sessionCount > 0 ? sessions : t('noSessions'),
     sentences: joinSentences(
       headline === 'rest' || headline === 'away'
         ? t(`sentence.${headline}`)

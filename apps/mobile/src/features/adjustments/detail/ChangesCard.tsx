@@ -16,30 +16,35 @@ const COLLAPSED_SESSION_COUNT = 7;
 
 function ComparisonText({ before, after, isSmall }: Comparison & { isSmall?: boolean }): ReactElement {
   return (
-    <Text variant={isSmall ? 'caption' : 'body'} color="secondary" isTabular style={styles.shrinking}>
+    <Text variant={isSmall ? 'caption' : 'body'} color="secondary" isTabular>
       {before === after ? null : `${before} → `}
       <Text variant={isSmall ? 'label' : 'bodyStrong'}>{after}</Text>
     </Text>
   );
 }
 
-function LineView({ line, isSmall }: { line: ChangeLine; isSmall?: boolean }): ReactElement {
+function LineView({
+  line: { label, note, before, after },
+  isSmall,
+}: {
+  line: ChangeLine;
+  isSmall?: boolean;
+}): ReactElement {
+  if (!label) return <ComparisonText before={before} after={after} isSmall={isSmall} />;
   return (
-    <Column gap="none">
-      <Row justify="space-between" isWrapping style={styles.line}>
-        {line.label ? (
-          <Text variant={isSmall ? 'caption' : 'body'} style={styles.shrinking}>
-            {line.label}
+    <Row gap="md" align="flex-start">
+      <Column gap="none" isFlexible>
+        <Text variant={isSmall ? 'caption' : 'body'}>{label}</Text>
+        {note ? (
+          <Text variant="caption" color="secondary">
+            {note}
           </Text>
         ) : null}
-        <ComparisonText before={line.before} after={line.after} isSmall={isSmall} />
-      </Row>
-      {line.note ? (
-        <Text variant="caption" color="secondary">
-          {line.note}
-        </Text>
-      ) : null}
-    </Column>
+      </Column>
+      <Column align="flex-end" style={styles.value}>
+        <ComparisonText before={before} after={after} isSmall={isSmall} />
+      </Column>
+    </Row>
   );
 }
 
@@ -115,7 +120,6 @@ export function ChangesCard({ adjustment, sessions }: ChangesCardProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  line: { rowGap: 0 },
-  shrinking: { flexShrink: 1 },
+  value: { maxWidth: '52%' },
   nested: { paddingLeft: spacing.md },
 });

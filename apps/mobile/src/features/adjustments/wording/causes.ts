@@ -1,4 +1,4 @@
-import type { Adjustment, CheckIn, LoggedSet, PlanBaseline, TriggerSource } from '@/api/schema.gen';
+import type { Adjustment, CheckIn, LoggedSet, PlanBaseline, SessionContent, TriggerSource } from '@/api/schema.gen';
 import type { PlanSession } from '@/domain/adaptation/planView';
 import { PAIN_THRESHOLD } from '@/domain/adaptation/thresholds';
 import { addDays, getWeekStart, type CalendarDate } from '@/domain/calendar';
@@ -45,6 +45,14 @@ function listCauseValues<Values>(adjustment: Adjustment, entityType: string): Va
   return listCauseSources(adjustment)
     .filter((source) => source.entityType === entityType)
     .map(({ values }) => values as Values);
+}
+
+/** Says when the entry was written, such as "after Upper body A". */
+export function describeOrigin(adjustment: Adjustment, { t, training }: WordingContext): string {
+  const [session] = listCauseValues<Pick<SessionContent, 'titleCode'>>(adjustment, 'sessionLog');
+  return adjustment.rule === 'load_change' && session
+    ? t('log.afterSession', { session: training.sessionTitle(session) })
+    : t(`log.origin.${adjustment.rule}`);
 }
 
 function getRating({ effort, pain, energy }: EventValues): CauseEvent['rating'] {

@@ -25,19 +25,23 @@ export function filterChanges<Type extends PlanChange['type']>(
   return changes.filter((change): change is Extract<PlanChange, { type: Type }> => change.type === type);
 }
 
-/** Compares the load that was lifted with the next one, with the reps or seconds where those change. */
+/** Compares what was lifted with the next prescription, by load, by reps or seconds, or by both when both change. */
 export function compareLoad(change: LoadChange, { t, format }: WordingContext): Comparison {
   const { exerciseId, before, after, performedLoad } = change;
   const getTarget = ({ baseTarget, targetIncrease }: WorkingLoad): number => baseTarget + targetIncrease;
   const isTimed = getExercise(exerciseId).measure === 'seconds';
+  const performed = { ...before, load: performedLoad ?? before.load };
+  const isSameLoad = performed.load?.value === after.load?.value;
+  const isSameTarget = getTarget(before) === getTarget(after);
 
   function formatLevel(level: WorkingLoad): string {
     const count = getTarget(level);
-    if (!level.load) return isTimed ? format.quantity(count, 's') : t('reps', { count });
+    if (!level.load || (isSameLoad && !isSameTarget))
+      return isTimed ? format.quantity(count, 's') : t('reps', { count });
     const weight = format.weight(level.load);
-    return getTarget(before) === getTarget(after) ? weight : `${weight} × ${count}`;
+    return isSameTarget ? weight : `${weight} × ${count}`;
   }
-  return { before: formatLevel({ ...before, load: performedLoad ?? before.load }), after: formatLevel(after) };
+  return { before: formatLevel(performed), after: formatLevel(after) };
 }
 
 export function compareExercise(

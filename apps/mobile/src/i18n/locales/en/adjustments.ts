@@ -158,7 +158,7 @@ export const adjustments = {
   },
   loadReason: {
     raised: 'You hit every target',
-    target_raised: 'You hit every target: more reps or time first',
+    target_raised: 'You hit every target',
     harder_variation: 'Top of the range: try the harder variation',
     held_at_maximum: 'Already at the maximum',
     held_near_miss: 'A set fell just short',
@@ -203,6 +203,7 @@ export const adjustments = {
     entryCount_other: '{{count}} entries',
     lighterWeeks: 'Lighter weeks',
     more: '+{{count}} more',
+    afterSession: 'after {{session}}',
     revised: 'revised',
     shareHeading: 'Cumbre adjustment log',
     shareError: 'The log couldn’t be shared. Try again.',

@@ -2,7 +2,7 @@ export const evidence = {
   title: 'Evidence',
   heading: 'How your plan adapts',
   introduction: 'Every rule, what it rests on, and where the research runs out.',
-  group: { adaptation: 'How the plan adapts', planning: 'How it is built', nutrition: 'Food and health' },
+  group: { adaptation: 'Adjustments', planning: 'Planning', nutrition: 'Food and health' },
   strength: { strong: 'Strong', moderate: 'Moderate', weak: 'Weak' },
   strengthLabel: { strong: 'Evidence: strong', moderate: 'Evidence: moderate', weak: 'Evidence: weak' },
   rule: 'The rule',
@@ -43,7 +43,7 @@ export const evidence = {
     },
     load_progression: {
       title: 'Load progression',
-      rule: 'Hit every target and the load rises {{risePercent}}%, or you add a rep where that step is too small. Miss on every set and it drops {{dropPercent}}%. Otherwise it stays.',
+      rule: 'Hit every target and the load rises {{risePercent}}%, or you add a rep where that step is too small. Miss on every set and it drops {{dropPercent}}%. Otherwise it stays, unless a full week without pain or too much effort earns the rise.',
       research: 'Small increases once you reach your reps are the standard advice.',
       limits: 'That advice waits until you beat the target, and the {{dropPercent}}% drop is our own choice.',
     },

@@ -10,7 +10,6 @@ export const review = {
   setsOf_other: '{{done}} of {{count}} sets',
   minutesOf: '{{done}} of {{planned}} min',
   valueOf: '{{value}} of {{total}}',
-  noSessions: 'No sessions planned',
   sentence: {
     trained: 'You did {{work}}.',
     withVolume: '{{sessions}}, with {{volume}}',

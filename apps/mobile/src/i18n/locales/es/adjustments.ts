@@ -161,7 +161,7 @@ export const adjustments: typeof english = {
   },
   loadReason: {
     raised: 'Completaste todas las series',
-    target_raised: 'Completaste todo: primero, más repeticiones o tiempo',
+    target_raised: 'Completaste todas las series',
     harder_variation: 'Tope del rango: prueba la variante más difícil',
     held_at_maximum: 'Ya está en el máximo',
     held_near_miss: 'A una serie le faltó muy poco',
@@ -206,6 +206,7 @@ export const adjustments: typeof english = {
     entryCount_other: '{{count}} entradas',
     lighterWeeks: 'Semanas más ligeras',
     more: '+{{count}} más',
+    afterSession: 'tras {{session}}',
     revised: 'revisado',
     shareHeading: 'Registro de ajustes de Cumbre',
     shareError: 'No se pudo compartir el registro. Inténtalo de nuevo.',

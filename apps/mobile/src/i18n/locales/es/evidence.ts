@@ -4,7 +4,7 @@ export const evidence: typeof english = {
   title: 'Evidencia',
   heading: 'Cómo se adapta tu plan',
   introduction: 'Cada regla, en qué se apoya y hasta dónde llega la investigación.',
-  group: { adaptation: 'Cómo se adapta', planning: 'Cómo se construye', nutrition: 'Comida y salud' },
+  group: { adaptation: 'Ajustes del plan', planning: 'Planificación', nutrition: 'Comida y salud' },
   strength: { strong: 'Sólida', moderate: 'Moderada', weak: 'Débil' },
   strengthLabel: { strong: 'Evidencia sólida', moderate: 'Evidencia moderada', weak: 'Evidencia débil' },
   rule: 'La regla',
@@ -45,7 +45,7 @@ export const evidence: typeof english = {
     },
     load_progression: {
       title: 'Progresión de cargas',
-      rule: 'Si completas todas las series, la carga sube un {{risePercent}}\u00a0%, o sumas una repetición si ese salto es demasiado pequeño. Si ninguna llega al objetivo, baja un {{dropPercent}}\u00a0%. Si no, se mantiene.',
+      rule: 'Si completas todas las series, la carga sube un {{risePercent}}\u00a0%, o sumas una repetición si ese salto es demasiado pequeño. Si ninguna llega al objetivo, baja un {{dropPercent}}\u00a0%. En otro caso se mantiene, salvo que una semana completa, sin dolor ni demasiado esfuerzo, gane la subida.',
       research: 'Subir poco a poco al alcanzar tus repeticiones es la recomendación habitual.',
       limits:
         'Esa recomendación espera a que superes el objetivo, y la bajada del {{dropPercent}}\u00a0% es decisión nuestra.',

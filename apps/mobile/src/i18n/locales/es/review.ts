@@ -17,7 +17,6 @@ export const review: typeof english = {
   setsOf_other: '{{done}} de {{count}} series',
   minutesOf: '{{done}} de {{planned}} min',
   valueOf: '{{value}} de {{total}}',
-  noSessions: 'Sin sesiones previstas',
   sentence: {
     trained: 'Hiciste {{work}}.',
     withVolume: '{{sessions}}, con {{volume}}',
