@@ -59,8 +59,8 @@ function traceView(
   };
 }
 
-const { meshDirectory, outlinesPath } = parseOptions();
-const figure = loadFigure(meshDirectory, outlinesPath);
+const { meshDirectory } = parseOptions();
+const figure = loadFigure(meshDirectory);
 const positions = skinFigure(figure, solvePose(figure.skeleton, ANATOMICAL_POSITION).bones);
 const paths = { front: traceView(figure, positions, 1), back: traceView(figure, positions, -1) };
 writeFileSync(

@@ -7,22 +7,20 @@ export const APP_DIRECTORY = join(import.meta.dirname, '../../apps/mobile');
 
 interface Options {
   meshDirectory: string;
-  outlinesPath: string;
   /** The exercises named on the command line, or the whole catalog. */
   exercises: readonly Exercise[];
 }
 
 export function parseOptions(): Options {
   const { values, positionals } = parseArgs({
-    options: { mesh: { type: 'string' }, outlines: { type: 'string' } },
+    options: { mesh: { type: 'string' } },
     allowPositionals: true,
   });
-  if (!values.mesh || !values.outlines) {
-    throw new Error('--mesh <directory> and --outlines <file> are required; see docs/exercise-clips.md');
+  if (!values.mesh) {
+    throw new Error('--mesh <directory> is required; see docs/exercise-clips.md');
   }
   return {
     meshDirectory: values.mesh,
-    outlinesPath: values.outlines,
     exercises: positionals.length > 0 ? positionals.map((id) => getExercise(id)) : EXERCISES,
   };
 }

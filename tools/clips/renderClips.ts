@@ -92,8 +92,8 @@ function writeRegistry(): void {
   writeFileSync(REGISTRY_PATH, lines.join('\n'));
 }
 
-const { meshDirectory, outlinesPath, exercises } = parseOptions();
-const figure = loadFigure(meshDirectory, outlinesPath);
+const { meshDirectory, exercises } = parseOptions();
+const figure = loadFigure(meshDirectory);
 const fingerprints: Record<string, string> = JSON.parse(readFileSync(FINGERPRINTS_PATH, 'utf8'));
 mkdirSync(ASSET_DIRECTORY, { recursive: true });
 for (const exercise of exercises) {

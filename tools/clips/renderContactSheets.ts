@@ -30,8 +30,8 @@ function renderKeyFrames(figure: Figure, exercise: Exercise): Uint8Array[] {
   return meshes.map((mesh) => renderFrame(stage, mesh, FRAME_SIZE));
 }
 
-const { meshDirectory, outlinesPath, exercises } = parseOptions();
-const figure = loadFigure(meshDirectory, outlinesPath);
+const { meshDirectory, exercises } = parseOptions();
+const figure = loadFigure(meshDirectory);
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 for (let start = 0; start < exercises.length; start += EXERCISES_PER_SHEET) {
   const outputPath = join(OUTPUT_DIRECTORY, `contact-sheet-${start / EXERCISES_PER_SHEET + 1}.png`);

@@ -105,14 +105,15 @@ function calculateShortsDistance(vertex: Vertex): number {
 }
 
 /** Builds the rest-pose mannequin with sculpted muscles. */
-export function loadFigure(meshDirectory: string, outlinesPath: string): Figure {
+export function loadFigure(meshDirectory: string): Figure {
   const { mesh: baseMesh, skeleton } = loadBaseMesh(meshDirectory);
   const mesh = subdivideMesh(baseMesh);
   smoothRegions(mesh);
   const indices = Uint32Array.from(
     mesh.quads.flatMap((quad) => [0, 1, 2, 0, 2, 3].map((corner) => getItem(quad, corner))),
   );
-  const muscleField = calculateMuscleField(mesh.vertices, skeleton, JSON.parse(readFileSync(outlinesPath, 'utf8')));
+  const outlines = JSON.parse(readFileSync(new URL('muscleOutlines.json', import.meta.url), 'utf8'));
+  const muscleField = calculateMuscleField(mesh.vertices, skeleton, outlines);
   displaceMuscles(mesh.vertices, indices, muscleField);
 
   const twistBones = ['upperarm_l', 'upperarm_r', 'lowerarm_l', 'lowerarm_r'].map((bone) => `twist_${bone}`);
