@@ -8,6 +8,7 @@ import { addSecondPhone, changeUnits, countServerRows, getUnitsOption, signOut, 
 async function deleteAccount(phone: Phone): Promise<void> {
   await phone.navigate('/settings/account');
   await phone.tap('Delete account');
+  await phone.page.getByRole('dialog').getByRole('switch').click();
   await phone.tap('Delete everything');
 }
 

@@ -39,6 +39,7 @@ test('account', async ({ phone }) => {
   await phone.tap(phone.t('account:delete.action'));
   await phone.capture('account-delete', SHEET);
   await refuseRequests(phone, '/me', 503, 'unavailable');
+  await phone.page.getByRole('dialog').getByRole('switch').click();
   await phone.tap(phone.t('account:delete.confirm'));
   await phone.getText(phone.t('account:delete.error')).waitFor();
   await phone.capture('account-delete-failed', SHEET);

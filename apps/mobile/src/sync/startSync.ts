@@ -46,7 +46,7 @@ export function startSync(options: SyncOptions): void {
     publishState(options, { isSyncing: true });
     const outcome = await runSync(options, { isLaunch: index === 0 });
     await publishOutboxSummary(options);
-    publishState(options, { isSyncing: false, lastOutcome: outcome });
+    publishState(options, { isSyncing: false, pullProgress: null, lastOutcome: outcome });
     // An offline phone needs no timer, because reconnecting is a request.
     failureCount = outcome === 'failure' ? failureCount + 1 : 0;
     failureCounts$.next(failureCount);

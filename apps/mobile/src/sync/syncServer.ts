@@ -1,8 +1,6 @@
 import type { ApiClient } from '@/api/client';
 import type { PullPage, PushRequest, PushResult } from '@/api/schema.gen';
 
-const PULL_PAGE_ROW_COUNT = 1000;
-
 export interface SyncServer {
   push(request: PushRequest): Promise<PushResult>;
   pull(since: string | undefined): Promise<PullPage>;
@@ -12,6 +10,6 @@ export interface SyncServer {
 export function createSyncServer(api: ApiClient, signal?: AbortSignal): SyncServer {
   return {
     push: (request) => api.send({ method: 'POST', url: '/sync/push', data: request, signal }),
-    pull: (since) => api.send({ url: '/sync/pull', params: { since, limit: PULL_PAGE_ROW_COUNT }, signal }),
+    pull: (since) => api.send({ url: '/sync/pull', params: { since }, signal }),
   };
 }

@@ -11,6 +11,7 @@ export interface SyncState extends OutboxSummary {
   isSyncing: boolean;
   /** The result of the latest attempt, or null before the first has ended. */
   lastOutcome: SyncOutcome | null;
+  /** Null until the running sync has received a page. */
   pullProgress: PullProgress | null;
   /** The date of the latest pull that has finished or failed, and been followed by the rules. */
   settledDate: CalendarDate | null;

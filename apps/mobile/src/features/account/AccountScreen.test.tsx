@@ -51,10 +51,16 @@ it('counts waiting and rejected changes in the sign-out warning', async () => {
   expect(useSessionStore.getState().account).toEqual(ACCOUNT);
 });
 
-it('does not offer deletion while offline', async () => {
-  renderScreen(<AccountScreen />, await createTestContext());
-
+it.each([
+  { isOnline: true, isConfirmed: true, expected: true },
+  { isOnline: true, isConfirmed: false, expected: false },
+  { isOnline: false, isConfirmed: true, expected: false },
+])('enables deletion only online and once confirmed: %j', async ({ isOnline, isConfirmed, expected }) => {
+  const connectivity = { isOnline: () => isOnline, subscribe: () => () => undefined };
+  renderScreen(<AccountScreen />, await createTestContext(), { connectivity });
   await pressButton(/Delete account/);
 
-  expect(await screen.findByRole('button', { name: 'Delete everything' })).toBeDisabled();
+  fireEvent(await screen.findByRole('switch'), 'valueChange', isConfirmed);
+
+  expect(screen.getByRole('button', { name: 'Delete everything', disabled: !expected })).toBeOnTheScreen();
 });

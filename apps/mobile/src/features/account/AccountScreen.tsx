@@ -16,19 +16,14 @@ export function AccountScreen(): ReactElement {
   return (
     <Screen header={<NavigationHeader title={t('title')} />}>
       <ListCard>
-        <ListRow icon="person-outline" title={t('signedInAs')} subtitle={email} />
+        <ListRow icon="person" title={t('signedInAs')} subtitle={email} />
         <SyncSettingsRow />
       </ListCard>
       <ExportSection />
       <ListCard>
+        <ListRow icon="log-out" tone="neutral" title={t('signOut.action')} onPress={() => setOpenSheet('signOut')} />
         <ListRow
-          icon="log-out-outline"
-          tone="neutral"
-          title={t('signOut.action')}
-          onPress={() => setOpenSheet('signOut')}
-        />
-        <ListRow
-          icon="trash-outline"
+          icon="trash"
           tone="health"
           title={t('delete.action')}
           subtitle={t('delete.subtitle')}

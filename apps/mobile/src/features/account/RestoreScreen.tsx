@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BrandMark, Button, Column, EmptyState, ProgressRing, Screen, Text } from '@/components';
 import { useFormat } from '@/i18n/useFormat';
 import { requestSync, useSyncStore } from '@/sync/syncStore';
-import { chartColors, spacing } from '@/theme';
+import { chartColors, createStyles, radius, spacing } from '@/theme';
 import { useSyncStatus } from './syncStatus';
 import { useSignOut } from './useSignOut';
 
@@ -11,15 +11,15 @@ import { useSignOut } from './useSignOut';
 export function RestoreScreen(): ReactElement {
   const { t } = useTranslation(['account', 'common']);
   const { code, icon, tone } = useSyncStatus();
-  const isSyncing = useSyncStore((state) => state.isSyncing);
+  const { isSyncing, pullProgress } = useSyncStore();
   const signOut = useSignOut();
 
-  if (isSyncing || (code !== 'offline' && code !== 'failed')) return <RestoreProgress />;
+  if (pullProgress || (code !== 'offline' && code !== 'failed')) return <RestoreProgress />;
   return (
     <Screen
       footer={
         <Column gap="sm">
-          {code === 'failed' && <Button label={t('common:retry')} onPress={requestSync} />}
+          {code === 'failed' && <Button label={t('common:retry')} isLoading={isSyncing} onPress={requestSync} />}
           <Button label={t('signOut.action')} variant="surface" onPress={signOut} />
         </Column>
       }
@@ -32,12 +32,13 @@ export function RestoreScreen(): ReactElement {
 function RestoreProgress(): ReactElement {
   const { t } = useTranslation('account');
   const format = useFormat();
+  const styles = useStyles();
   const { rowCount = 0, fraction = 0 } = useSyncStore((state) => state.pullProgress) ?? {};
   const percent = Math.floor(fraction * 100);
   const title = t(rowCount > 0 ? 'restore.title' : 'restore.openingTitle');
   return (
     <Screen>
-      <Column align="center" justify="center" gap="xl" style={{ flexGrow: 1, padding: spacing.lg }}>
+      <Column align="center" justify="center" gap="xl" style={styles.content}>
         <Column
           accessible
           role="progressbar"
@@ -45,6 +46,7 @@ function RestoreProgress(): ReactElement {
           aria-valuenow={percent}
           aria-valuemin={0}
           aria-valuemax={100}
+          style={styles.ring}
         >
           <ProgressRing
             fraction={rowCount > 0 ? fraction : 0}
@@ -69,3 +71,8 @@ function RestoreProgress(): ReactElement {
     </Screen>
   );
 }
+
+const useStyles = createStyles(({ colors, shadows }) => ({
+  content: { flexGrow: 1, padding: spacing.lg },
+  ring: { padding: spacing.lg, borderRadius: radius.pill, backgroundColor: colors.card, boxShadow: shadows.card },
+}));

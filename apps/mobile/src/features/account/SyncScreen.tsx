@@ -21,9 +21,9 @@ import { spacing } from '@/theme';
 import { usePullCompletionTime, useSyncStatus } from './syncStatus';
 
 const FACTS = [
-  { key: 'offline', icon: 'airplane-outline', tone: 'training' },
-  { key: 'phones', icon: 'phone-portrait-outline', tone: 'recovery' },
-  { key: 'conflicts', icon: 'git-merge-outline', tone: 'nutrition' },
+  { key: 'offline', icon: 'airplane', tone: 'training' },
+  { key: 'phones', icon: 'phone-portrait', tone: 'recovery' },
+  { key: 'conflicts', icon: 'time', tone: 'nutrition' },
 ] as const;
 
 export function SyncScreen(): ReactElement {

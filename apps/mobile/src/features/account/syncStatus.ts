@@ -17,11 +17,11 @@ export interface SyncStatus {
 }
 
 const APPEARANCE_BY_CODE: Record<SyncStatusCode, Pick<SyncStatus, 'icon' | 'tone'>> = {
-  synced: { icon: 'cloud-done-outline', tone: 'nutrition' },
-  waiting: { icon: 'cloud-upload-outline', tone: 'training' },
-  offline: { icon: 'cloud-offline-outline', tone: 'neutral' },
-  failed: { icon: 'alert-circle-outline', tone: 'effort' },
-  rejected: { icon: 'alert-circle-outline', tone: 'effort' },
+  synced: { icon: 'cloud-done', tone: 'nutrition' },
+  waiting: { icon: 'cloud-upload', tone: 'training' },
+  offline: { icon: 'cloud-offline', tone: 'neutral' },
+  failed: { icon: 'alert-circle', tone: 'effort' },
+  rejected: { icon: 'alert-circle', tone: 'effort' },
 };
 
 function getStatusCode(state: SyncState, isOnline: boolean): SyncStatusCode {

@@ -14,9 +14,9 @@ import { buildJsonExport } from './jsonExport';
 import { buildSetsExport } from './setsExport';
 
 const EXPORTS = [
-  { key: 'everything', icon: 'archive-outline', tone: 'recovery', buildFile: buildJsonExport },
-  { key: 'sets', icon: 'barbell-outline', tone: 'training', buildFile: buildSetsExport },
-  { key: 'adjustments', icon: 'git-compare-outline', tone: 'effort', buildFile: buildAdjustmentsExport },
+  { key: 'everything', icon: 'archive', tone: 'recovery', buildFile: buildJsonExport },
+  { key: 'sets', icon: 'barbell', tone: 'training', buildFile: buildSetsExport },
+  { key: 'adjustments', icon: 'options', tone: 'effort', buildFile: buildAdjustmentsExport },
 ] as const;
 
 export function ExportSection(): ReactElement {

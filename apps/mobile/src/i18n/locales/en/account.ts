@@ -79,13 +79,13 @@ export const account = {
     action: 'Delete account',
     subtitle: 'Removes all your data for good',
     title: 'Delete your account?',
-    message:
-      'This can’t be undone. Export anything you want to keep first. We’ll erase from our server and your phones:',
+    message: 'Export anything you want to keep first. We’ll erase from our server and your phones:',
     items: {
       training: 'Your plans, sessions and check-ins',
       nutrition: 'Your meals, pantry and food photos',
       health: 'Your health data, habits and coach chats',
     },
+    acknowledgement: 'I understand this can’t be undone',
     confirm: 'Delete everything',
     cancel: 'Keep my account',
     offline: 'You’re offline. Connect so that we can erase your data from the server too.',

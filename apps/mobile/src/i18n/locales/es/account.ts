@@ -79,13 +79,13 @@ export const account: typeof english = {
     action: 'Eliminar cuenta',
     subtitle: 'Borra todos tus datos para siempre',
     title: '¿Eliminar tu cuenta?',
-    message:
-      'No se puede deshacer. Exporta antes lo que quieras conservar. Borraremos de nuestro servidor y de tus teléfonos:',
+    message: 'Exporta antes lo que quieras conservar. Borraremos de nuestro servidor y de tus teléfonos:',
     items: {
       training: 'Tus planes, sesiones y valoraciones',
       nutrition: 'Tus comidas, despensa y fotos de platos',
       health: 'Tus datos de salud, hábitos y chats con el coach',
     },
+    acknowledgement: 'Entiendo que no se puede deshacer',
     confirm: 'Eliminar todo',
     cancel: 'Conservar mi cuenta',
     offline: 'No tienes conexión. Conéctate para que podamos borrar tus datos también del servidor.',
