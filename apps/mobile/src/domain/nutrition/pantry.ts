@@ -32,9 +32,9 @@ function wasEatenAfterCount(meal: Meal, item: PantryItem): boolean {
   return meal.eatenAt !== null && meal.eatenAt > item.countedAt && meal.date >= item.countedDate;
 }
 
-/** Derives each item's stock and reservations. Nothing is stored, so nothing can be subtracted twice. */
+/** Derives each item's stock and reservations. The oldest count is used first. Nothing is stored, so nothing can be subtracted twice. */
 export function calculatePantry({ items, meals, allergies, today }: PantryInput): PantryStock[] {
-  const stocks = sortBy(items, (item) => item.id).map((item): PantryStock => ({
+  const stocks = sortBy(items, (item) => item.countedAt + item.id).map((item): PantryStock => ({
     item,
     stockGrams: item.quantityG,
     reservations: [],

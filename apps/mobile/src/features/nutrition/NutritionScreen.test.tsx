@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { addToPantry } from '@/features/pantry/commands';
 import { createTestContext } from '@/testing/createTestContext';
 import { CHICKEN_BOWL_ITEMS } from '@/testing/nutritionFixtures';
 import { renderScreen } from '@/testing/renderScreen';
@@ -11,8 +12,10 @@ async function renderDay(items = CHICKEN_BOWL_ITEMS) {
   await createTestPlan(context);
   await updateMealPlan(context);
   await saveMealContent(context, { date: '2027-01-04', slot: 'lunch', recipeId: 'rice_bowl', items });
+  await addToPantry(context, { ingredientId: 'white_rice', quantityG: 500 });
   renderScreen(<NutritionScreen />, context);
-  return within(await screen.findByTestId('meal-lunch'));
+  await screen.findAllByText('In pantry');
+  return within(screen.getByTestId('meal-lunch'));
 }
 
 async function submitChickenAmount(text) {

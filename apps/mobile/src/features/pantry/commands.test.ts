@@ -93,6 +93,15 @@ it('plans meals with a linked product and takes it off the shopping list', async
   expect([...lines, ...coveredLines].find((line) => line.ingredient.id === 'white_rice').pantryGrams).toBe(500);
 });
 
+it('moves only what is left of a checked line', async () => {
+  await setLineChecked(context, { weekStart: MONDAY, ingredientId: 'white_rice', grams: 400 });
+  await eatRice();
+
+  await moveCheckedToPantry(context, MONDAY);
+
+  expect(await loadTotalStock()).toBe(300);
+});
+
 it('moves a checked line to the pantry once', async () => {
   const [line] = (await loadShoppingList(toQueryContext(context), MONDAY)).lines;
   await setLineChecked(context, { weekStart: MONDAY, ingredientId: line.ingredient.id, grams: line.missingGrams });

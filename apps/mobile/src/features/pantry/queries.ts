@@ -1,10 +1,15 @@
+import type { PantryItem } from '@/api/schema.gen';
 import type { QueryContext } from '@/database';
 import { calculatePantry, type PantryInput, type PantryStock } from '@/domain/nutrition/pantry';
 import { loadVisibleMeals } from '@/features/nutrition/mealRecords';
 import { loadFoodRestrictions } from '@/features/nutrition/profileQueries';
 
-export async function loadPantryInput({ reader, today }: QueryContext): Promise<PantryInput> {
-  const items = await reader.listRecords('pantryItem');
+/** `extraItems` are treated as if they were stored. */
+export async function loadPantryInput(
+  { reader, today }: QueryContext,
+  extraItems: readonly PantryItem[] = [],
+): Promise<PantryInput> {
+  const items = [...(await reader.listRecords('pantryItem')), ...extraItems];
   const restrictions = await loadFoodRestrictions(reader);
   const countedDates = items.filter((item) => item.ingredientId !== null).map((item) => item.countedDate);
   const [fromDate] = [today, ...countedDates].sort();

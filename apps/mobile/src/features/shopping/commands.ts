@@ -1,9 +1,11 @@
-import type { CustomShoppingItem } from '@/api/schema.gen';
-import type { CommandContext } from '@/database';
-import type { CalendarDate } from '@/domain/calendar';
+import type { CustomShoppingItem, PantryItem, ShoppingItem } from '@/api/schema.gen';
+import { toQueryContext, type CommandContext, type QueryContext } from '@/database';
+import { toCalendarDate, type CalendarDate } from '@/domain/calendar';
+import { calculatePantry } from '@/domain/nutrition/pantry';
 import { createNaturalId } from '@/domain/recordId';
 import { normalizeSearchText } from '@/domain/search';
-import { writePantryCounts } from '@/features/pantry/commands';
+import { writePantryCounts, type PantryEntry } from '@/features/pantry/commands';
+import { loadPantryInput } from '@/features/pantry/queries';
 
 interface LineCheck {
   weekStart: CalendarDate;
@@ -23,12 +25,28 @@ export function setLineChecked(
   });
 }
 
+/** Returns what is left of each checked line, since meals can be eaten between buying it and moving it. */
+async function loadUnusedPurchases(
+  context: QueryContext,
+  checkedItems: readonly ShoppingItem[],
+): Promise<PantryEntry[]> {
+  const purchases = checkedItems.map((item): PantryItem => ({
+    ...item,
+    quantityG: item.grams,
+    countedAt: item.updatedAt,
+    countedDate: toCalendarDate(new Date(item.updatedAt)),
+  }));
+  return calculatePantry(await loadPantryInput(context, purchases))
+    .filter(({ item, stockGrams }) => purchases.includes(item) && stockGrams > 0)
+    .map(({ item, stockGrams }) => ({ ingredientId: item.ingredientId, quantityG: stockGrams }));
+}
+
 /** Adds the week's checked lines to the pantry, and removes them and the user's checked items from the list. */
-export function moveCheckedToPantry({ database, clock }: CommandContext, weekStart: CalendarDate): Promise<void> {
-  return database.runTransaction(async (transaction) => {
+export function moveCheckedToPantry(context: CommandContext, weekStart: CalendarDate): Promise<void> {
+  return context.database.runTransaction(async (transaction) => {
     const checkedItems = await transaction.listRecords('shoppingItem', { fromDate: weekStart, toDate: weekStart });
-    const entries = checkedItems.map(({ ingredientId, grams }) => ({ ingredientId, quantityG: grams }));
-    await writePantryCounts(transaction, clock.getNow(), entries, 'add');
+    const entries = await loadUnusedPurchases(toQueryContext(context, transaction), checkedItems);
+    await writePantryCounts(transaction, context.clock.getNow(), entries, 'add');
     for (const item of checkedItems) await transaction.deleteRecord('shoppingItem', item.id);
     for (const item of await transaction.listRecords('customShoppingItem')) {
       if (item.isChecked) await transaction.deleteRecord('customShoppingItem', item.id);
