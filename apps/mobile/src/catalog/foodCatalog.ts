@@ -20,7 +20,8 @@ function buildIngredients({ rows, ...sharedTraits }: IngredientTable): Ingredien
     const traits = { ...sharedTraits, ...traitOverrides };
     const [minimum, typical, maximum, step] = traits.portion;
     const usdaMacros = USDA_MACROS_BY_ID[usdaId];
-    if (!usdaMacros) throw new Error(`No macros for usdaId "${usdaId}"; run tools/catalogs/foods/main.ts`);
+    if (!usdaMacros)
+      throw new Error(`No macros for usdaId "${usdaId}"; run the generate:foods script of tools/catalogs`);
     return {
       id,
       name: { en: capitalize(englishName), es: capitalize(spanishName) },

@@ -1,4 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { addToPantry } from '@/features/pantry/commands';
 import { createTestContext } from '@/testing/createTestContext';
 import { CHICKEN_BOWL_ITEMS } from '@/testing/nutritionFixtures';
@@ -12,7 +12,7 @@ async function renderDay(items = CHICKEN_BOWL_ITEMS) {
   await createTestPlan(context);
   await updateMealPlan(context);
   await saveMealContent(context, { date: '2027-01-04', slot: 'lunch', recipeId: 'rice_bowl', items });
-  await addToPantry(context, { ingredientId: 'white_rice', quantityG: 500 });
+  await addToPantry(context, { ingredientId: 'olive_oil', quantityG: 1000 });
   renderScreen(<NutritionScreen />, context);
   await screen.findAllByText('In pantry');
   return within(screen.getByTestId('meal-lunch'));
@@ -27,11 +27,12 @@ async function submitChickenAmount(text) {
 }
 
 it('counts a meal after one tap on its check', async () => {
-  await renderDay();
+  const lunch = await renderDay();
 
   fireEvent.press(screen.getByRole('checkbox', { name: 'Lunch eaten' }));
 
   expect(await screen.findByText('45 / 156 g')).toBeOnTheScreen();
+  await waitFor(() => expect(lunch.queryByText('In pantry')).toBeNull());
 });
 
 it('saves grams typed with a decimal comma', async () => {
@@ -53,11 +54,11 @@ it('shows the shortfall of a day that is under its targets', async () => {
   expect(screen.getByText(/^Short by \d+.kcal/)).toBeOnTheScreen();
 });
 
-it('plans next week on request', async () => {
+it('plans next week on request, from the pantry', async () => {
   await renderDay();
   fireEvent.press(screen.getByRole('button', { name: 'Following week' }));
 
   fireEvent.press(await screen.findByRole('button', { name: 'Plan next week' }));
 
-  expect(await screen.findByTestId('meal-dinner')).toBeOnTheScreen();
+  expect(await screen.findAllByText('In pantry')).not.toHaveLength(0);
 });
