@@ -1,4 +1,5 @@
 import isEqual from 'fast-deep-equal';
+import { stringify as stringifySorted } from 'safe-stable-stringify';
 
 import type { AdjustmentRule, PlanChange, TriggerData, TriggerSource } from '@/api/schema.gen';
 
@@ -14,14 +15,6 @@ import { findWeek } from './weeks';
 /** Returns `value` as a read from the database would: without undefined properties. */
 function toStoredForm<Value>(value: Value): Value {
   return JSON.parse(JSON.stringify(value)) as Value;
-}
-
-function toCanonicalJson(value: unknown): string {
-  return JSON.stringify(value, (_key, item: unknown) =>
-    item && typeof item === 'object' && !Array.isArray(item)
-      ? Object.fromEntries(sortBy(Object.entries(item), ([key]) => key))
-      : item,
-  );
 }
 
 function isForStartedSession(change: PlanChange, history: TrainingHistory): boolean {
@@ -140,5 +133,5 @@ export function reconcileEntry(rule: AdjustmentRule, scope: RuleScope, input: Ru
     explanation: result.explain(planChanges),
     evidenceRef: result.evidenceRef,
   });
-  return { id: createNaturalId('adjustment', toCanonicalJson(fields)), ...fields, createdAt: now };
+  return { id: createNaturalId('adjustment', stringifySorted(fields)), ...fields, createdAt: now };
 }

@@ -37,36 +37,48 @@ async function loadSessionSets(reader: RecordReader, sessionId: string): Promise
   );
 }
 
-/** Returns the logs before `session`, newest first, through the start of the previous goal. */
-async function listEarlierLogs(
-  reader: RecordReader,
-  { goal, history }: PlanViewInput,
-  session: PlanSession,
-): Promise<SessionLog[]> {
+/** Returns the logs of the goal before `goalId`, in performed order. */
+async function loadPreviousGoalLogs(reader: RecordReader, goalId: string): Promise<readonly SessionLog[]> {
   const goals = await loadGoals(reader);
-  const previousGoal = goals[goals.findIndex(({ id }) => id === goal.id) - 1];
+  const previousGoal = goals[goals.findIndex(({ id }) => id === goalId) - 1];
   const sessionLog = previousGoal ? await reader.listRecords('sessionLog', { goalId: previousGoal.id }) : [];
-  const logs = session.log ? history.logs.slice(0, history.logs.indexOf(session.log)) : history.logs;
-  return [...new TrainingHistory({ sessionLog }).logs, ...logs].reverse();
+  return new TrainingHistory({ sessionLog }).logs;
 }
 
-async function loadPreviousSets(
+/** Returns each exercise's performed sets in the last of `logs` that has any. */
+async function loadLastSets(
   reader: RecordReader,
-  earlierLogs: readonly SessionLog[],
+  logs: readonly SessionLog[],
   exerciseIds: readonly string[],
 ): Promise<Map<string, LoggedSet[]>> {
-  const previousSets = new Map<string, LoggedSet[]>();
-  for (const { sessionId, prescription } of earlierLogs) {
-    if (previousSets.size === exerciseIds.length) break;
-    const missingIds = listExerciseIds(prescription).filter((id) => exerciseIds.includes(id) && !previousSets.has(id));
+  const lastSets = new Map<string, LoggedSet[]>();
+  for (const { sessionId, prescription } of [...logs].reverse()) {
+    if (lastSets.size === exerciseIds.length) break;
+    const missingIds = listExerciseIds(prescription).filter((id) => exerciseIds.includes(id) && !lastSets.has(id));
     if (missingIds.length === 0) continue;
     const sessionSets = (await loadSessionSets(reader, sessionId)).filter(isPerformedSet);
     for (const exerciseId of missingIds) {
       const sets = sessionSets.filter((set) => set.exerciseId === exerciseId);
-      if (sets.length > 0) previousSets.set(exerciseId, sets);
+      if (sets.length > 0) lastSets.set(exerciseId, sets);
     }
   }
-  return previousSets;
+  return lastSets;
+}
+
+/** Looks through the goal's earlier sessions, and through the previous goal's for an exercise that they lack. */
+async function loadPreviousSets(
+  reader: RecordReader,
+  { goal, history: { logs } }: PlanViewInput,
+  { log, prescription }: PlanSession,
+): Promise<Map<string, LoggedSet[]>> {
+  const exerciseIds = listExerciseIds(prescription);
+  const lastSets = await loadLastSets(reader, log ? logs.slice(0, logs.indexOf(log)) : logs, exerciseIds);
+  const missingIds = exerciseIds.filter((id) => !lastSets.has(id));
+  if (missingIds.length === 0) return lastSets;
+  return new Map([
+    ...lastSets,
+    ...(await loadLastSets(reader, await loadPreviousGoalLogs(reader, goal.id), missingIds)),
+  ]);
 }
 
 export async function loadSession(context: QueryContext, sessionId: string): Promise<SessionDetail | null> {
@@ -74,11 +86,10 @@ export async function loadSession(context: QueryContext, sessionId: string): Pro
   const input = await loadPlanViewInput(context, parseSessionId(sessionId).goalId);
   const session = input && buildPlanSession(input, sessionId);
   if (!session) return null;
-  const earlierLogs = await listEarlierLogs(reader, input, session);
   return {
     session,
     sets: await loadSessionSets(reader, sessionId),
-    previousSets: await loadPreviousSets(reader, earlierLogs, listExerciseIds(session.prescription)),
+    previousSets: await loadPreviousSets(reader, input, session),
   };
 }
 

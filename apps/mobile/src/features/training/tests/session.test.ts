@@ -2,7 +2,7 @@ import { getExercise } from '@/catalog/exercises';
 import { toQueryContext } from '@/database';
 import { copyRows, createSecondPhone } from '@/testing/copyRows';
 import { createFixedPlan, findSession, listEntries, performNext } from '@/testing/fixedPlan';
-import { DEFAULT_GOAL, requirePlan } from '@/testing/trainingDriver';
+import { createTestPlan, DEFAULT_GOAL, requirePlan } from '@/testing/trainingDriver';
 import {
   discardSession,
   editGoal,
@@ -67,6 +67,16 @@ describe('sets', () => {
     await performNext(context, 7, { missedReps: [0, 0, 2] }, 7);
 
     const { previousSets } = await loadSession(toQueryContext(context), (await findSession(context, '2027-01-07')).id);
+
+    expect(previousSets.get('back_squat').map(({ reps }) => reps)).toEqual([8, 8, 6]);
+  });
+
+  it('shows the previous goal’s sets for an exercise that the new goal has not trained yet', async () => {
+    const context = await createFixedPlan();
+    await performNext(context, { missedReps: [0, 0, 2] });
+    const { nextSession } = await createTestPlan(context, { type: 'strength' });
+
+    const { previousSets } = await loadSession(toQueryContext(context), nextSession.id);
 
     expect(previousSets.get('back_squat').map(({ reps }) => reps)).toEqual([8, 8, 6]);
   });
