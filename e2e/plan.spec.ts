@@ -41,14 +41,14 @@ test('a session is moved, skipped and started early, each after a preview', asyn
   await expect(changes).toContainText(/Wed 6 Jan.*Thu 7 Jan/);
   await phone.tap('Move session');
   await expect(phone.getText('Moved from Wed 6 Jan')).toBeVisible();
-  await phone.tap('Back');
+  await phone.tap(/^Back$/);
 
   await openSession(phone, '2027-01-04');
   await phone.tap('Skip');
   await expect(changes).toContainText(/Planned.*Skipped/);
   await phone.tap('Skip session');
   await expect(phone.getText('Put it back in the plan')).toBeVisible();
-  await phone.tap('Back');
+  await phone.tap(/^Back$/);
 
   await openSession(phone, '2027-01-06');
   await phone.tap('Start early');

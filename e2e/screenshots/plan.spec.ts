@@ -17,7 +17,7 @@ test('plan and sessions', async ({ phone }) => {
   await phone.capture('plan');
   await openSession(phone, '2027-02-09');
   await phone.capture('session-done');
-  await phone.tap(t('back'));
+  await phone.page.goBack();
 
   await openSession(phone, '2027-02-11');
   await phone.tap(t('plan:session.move'));
@@ -28,7 +28,7 @@ test('plan and sessions', async ({ phone }) => {
   await phone.tap(t('plan:session.skipConfirm'));
   await phone.getText(t('plan:session.restore')).waitFor();
   await phone.capture('session-skipped', SHEET);
-  await phone.tap(t('back'));
+  await phone.page.goBack();
 
   await phone.tap(t('plan:week.next'));
   await phone.capture('plan-cut-week');
@@ -45,7 +45,7 @@ test('pause and goal editor', async ({ phone }) => {
   await phone.navigate('/plan');
   await openSession(phone, '2027-02-18');
   await phone.capture('session-run');
-  await phone.tap(t('back'));
+  await phone.page.goBack();
 
   await phone.tap(t('plan:links.pause'));
   await phone.page.getByTestId('date-2027-02-28').click();

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, IconButton, LargeHeader, ListCard, ListRow, QueryView, Screen, SectionHeader } from '@/components';
 import type { PlanView } from '@/domain/adaptation/planView';
 import { countDaysBetween } from '@/domain/calendar';
+import { LatestReviewCard } from '@/features/review/LatestReviewCard';
 import { usePlan } from '@/features/training/hooks';
 import { joinDetails, useTrainingText } from '@/features/training/trainingText';
 import { useToday } from '@/services/useNow';
@@ -94,6 +95,7 @@ function PlanOverview({ plan }: { plan: PlanView }): ReactElement {
           onNext={next && (() => setSelectedWeek(next.week))}
         />
       )}
+      <LatestReviewCard />
       <SectionHeader title={t('phases.title')} />
       <PhaseTimeline plan={plan} />
       {isUnderWay && <GenerationNotices codes={baseline.notices} />}
