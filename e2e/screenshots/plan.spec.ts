@@ -13,7 +13,7 @@ test('plan and sessions', async ({ phone }) => {
     today: '2027-02-11',
   });
   await phone.navigate('/plan');
-  await phone.getText(t('plan:row.lifted', { weight: '' }).trim()).waitFor();
+  await phone.page.getByTestId('session-2027-02-08').getByText('kg').waitFor();
   await phone.capture('plan');
   await openSession(phone, '2027-02-09');
   await phone.capture('session-done');

@@ -43,11 +43,14 @@ export function PhaseChart({
   const [width, setWidth] = useState(0);
 
   const isRace = goal.type === 'race';
-  const bars = weeks.map((week) => ({
-    ...week,
-    value: isRace ? week.minutes : week.setCount,
-    baselineValue: isRace ? week.baselineMinutes : week.baselineSetCount,
-  }));
+  // Intro days without a training day have nothing to show.
+  const bars = weeks
+    .filter((week) => week.week > 0 || week.baselineSetCount + week.baselineMinutes > 0)
+    .map((week) => ({
+      ...week,
+      value: isRace ? week.minutes : week.setCount,
+      baselineValue: isRace ? week.baselineMinutes : week.baselineSetCount,
+    }));
   const maxValue = Math.max(1, ...bars.flatMap(({ value, baselineValue }) => [value, baselineValue]));
   const toHeight = (value: number): number => Math.max(MIN_BAR_HEIGHT, (value / maxValue) * PLOT_HEIGHT);
   const columnWidth = width / bars.length;
@@ -151,7 +154,7 @@ export function PhaseChart({
         })}
       </Row>
 
-      <Row justify="space-between" isWrapping style={styles.legend}>
+      <Row justify="center" isWrapping style={styles.legend}>
         {phases.map(({ name, startWeek, endWeek }) => (
           <Row key={name} gap="xs">
             <View style={[styles.legendDot, { backgroundColor: chartColors[name] }]} />

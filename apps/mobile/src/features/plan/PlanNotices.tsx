@@ -92,7 +92,7 @@ function PauseNotice({ pause }: { pause: Pause }): ReactElement {
 }
 
 /** Offers a later date after a long break, and also a pause after two reduced weeks. */
-export function SuggestionCard({ suggestion }: { suggestion: NonNullable<PlanView['suggestion']> }): ReactElement {
+function SuggestionCard({ suggestion }: { suggestion: NonNullable<PlanView['suggestion']> }): ReactElement {
   const { t } = useTranslation('plan');
   const buttonProps = { variant: 'secondary', isCompact: true, style: { flexGrow: 1 } } as const;
   return (

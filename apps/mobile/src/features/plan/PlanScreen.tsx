@@ -70,7 +70,8 @@ export function PlanScreen(): ReactElement {
 function PlanOverview({ plan }: { plan: PlanView }): ReactElement {
   const { t } = useTranslation('plan');
   const { goal, baseline, weeks, currentWeek } = plan;
-  const [selectedWeek, setSelectedWeek] = useState((currentWeek ?? weeks.at(-1))?.week);
+  const isEmptyIntro = currentWeek?.week === 0 && currentWeek.sessions.length === 0;
+  const [selectedWeek, setSelectedWeek] = useState(isEmptyIntro ? 1 : (currentWeek ?? weeks.at(-1))?.week);
   const weekIndex = weeks.findIndex(({ week }) => week === selectedWeek);
   const [previous, selected, next] = [weeks[weekIndex - 1], weeks[weekIndex], weeks[weekIndex + 1]];
   const isUnderWay = goal.status === 'active' && currentWeek !== null;

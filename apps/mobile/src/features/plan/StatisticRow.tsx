@@ -13,7 +13,7 @@ export function StatisticRow({ statistics }: { statistics: readonly Statistic[] 
   return (
     <Row align="flex-start" gap="md" isWrapping>
       {statistics.map(({ label, value, note }) => (
-        <Column key={label} accessible gap="none" style={{ flexGrow: 1, minWidth: 72 }}>
+        <Column key={label} accessible gap="none" style={{ flexGrow: 1 }}>
           <Text variant="caption" color="secondary">
             {label}
           </Text>

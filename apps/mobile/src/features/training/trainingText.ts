@@ -90,8 +90,11 @@ export class TrainingText {
     );
   }
 
-  /** 60 kg × 8, 8, 7 · 55 kg × 8 */
+  /** 60 kg × 8, 8, 7 · 55 kg × 8, or 12, 12, 10 reps */
   loggedSets(sets: readonly Partial<LoggedSet>[]): string {
+    if (sets.length > 1 && sets.every(({ reps, load }) => reps !== undefined && !load)) {
+      return this.t('repList', { reps: sets.map(({ reps }) => reps).join(', ') });
+    }
     return sets
       .map((set, index) => {
         const previous = sets[index - 1];

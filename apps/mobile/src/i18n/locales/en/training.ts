@@ -98,6 +98,7 @@ export const training = {
   sessionCount_other: '{{count}} sessions',
   repCount_one: '{{count}} rep',
   repCount_other: '{{count}} reps',
+  repList: '{{reps}} reps',
   aboutDuration: 'about {{duration}}',
   perSide: '{{target}} per side',
   restSummary: 'Nothing to do: rest and recover',

@@ -54,7 +54,7 @@ export const goal: typeof english = {
     headline: 'Has llegado a la cumbre',
     sessions: 'Sesiones',
     sets: 'Series',
-    hours: 'Horas corriendo',
+    hours: 'Horas',
     weeks: 'Semanas',
     comparison: 'Antes y después',
     noComparison: 'No hay suficientes registros en este plan para comparar.',

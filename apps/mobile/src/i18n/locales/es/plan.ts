@@ -2,8 +2,8 @@ import type { plan as english } from '../en/plan';
 
 export const plan: typeof english = {
   title: 'Plan',
-  daysToGo_one: 'Falta {{count}} día',
-  daysToGo_other: 'Faltan {{count}} días',
+  daysToGo_one: '{{count}} día',
+  daysToGo_other: '{{count}} días',
   goalDay: 'Hoy es el día',
   finished: 'Terminado',
   empty: {
@@ -31,7 +31,7 @@ export const plan: typeof english = {
     seeWhy: 'Ver por qué',
     time: 'Tiempo',
   },
-  row: { effort: 'Esfuerzo {{effort}}', lifted: '{{weight}} levantados', adjusted: 'Ajustada' },
+  row: { effort: 'Esfuerzo {{effort}}', lifted: '{{weight}}', adjusted: 'Ajustada' },
   phases: {
     title: 'Fases',
     hint: 'Toca una semana para ver qué cambió y por qué.',
@@ -145,7 +145,7 @@ export const plan: typeof english = {
     keepPlanned: 'Mantener la sesión prevista',
     movedFrom: 'Movida desde el {{date}}',
     afterRun: 'Después de correr',
-    rest: '{{duration}} de descanso',
+    rest: 'pausa {{duration}}',
     estimate: 'Las cargas con ≈ son primeras estimaciones prudentes. Cámbialas al entrenar y el plan te sigue.',
     wasSets_one: 'Antes {{count}} serie',
     wasSets_other: 'Antes {{count}} series',

@@ -100,6 +100,7 @@ export const training: typeof english = {
   sessionCount_other: '{{count}} sesiones',
   repCount_one: '{{count}} repetición',
   repCount_other: '{{count}} repeticiones',
+  repList: '{{reps}} repeticiones',
   aboutDuration: 'unos {{duration}}',
   perSide: '{{target}} por lado',
   restSummary: 'No hay nada que hacer: descansa',
