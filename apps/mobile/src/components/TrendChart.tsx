@@ -50,7 +50,11 @@ export function TrendChart({ kind, label, points, tone, band }: TrendChartProps)
   const margin = Math.max((maximum - minimum) / 4, maximum / 100);
 
   return (
-    <View style={{ height: HEIGHT }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      testID="trend-chart"
+      style={{ height: HEIGHT }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       {width > 0 && kind === 'bar' && (
         <BarChart
           {...sharedProps}

@@ -23,7 +23,7 @@ export const RATING_LIFETIME_DAYS = 3;
 export type ReadinessBand = 'low' | 'reduced' | 'ready';
 export type ReadinessInput = 'sleep' | 'hrv' | 'rhr' | 'energy';
 
-export const READINESS_WEIGHT_PERCENTS: Record<ReadinessInput, number> = { sleep: 40, hrv: 30, rhr: 20, energy: 10 };
+const READINESS_WEIGHT_PERCENTS: Record<ReadinessInput, number> = { sleep: 40, hrv: 30, rhr: 20, energy: 10 };
 
 /** The two ratings of a check-in or a morning check. */
 export interface ReadinessRating {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, ListRow, Pill, Row, Text } from '@/components';
 import type { PlanSession, PlanView } from '@/domain/adaptation/planView';
-import { openSession } from '@/features/plan/navigation';
+import { openPlayer, openSession } from '@/features/plan/navigation';
 import { startSession } from '@/features/training/commands';
 import { joinDetails, useTrainingText } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
@@ -48,12 +48,11 @@ export function StartButton({
   ...props
 }: { session: PlanSession } & ComponentProps<typeof Button>): ReactElement {
   const start = useCommand(startSession);
-  const openPlayer = (): void => router.push({ pathname: '/player/[sessionId]', params: { sessionId: session.id } });
   return (
     <Button
       icon="play"
       isLoading={start.isRunning}
-      onPress={() => start.run(session.id, openPlayer)}
+      onPress={() => start.run(session.id, () => openPlayer(session.id))}
       style={styles.action}
       {...props}
     />
