@@ -86,3 +86,16 @@ test('the coach understands every suggested question in both languages', async (
     }
   }
 });
+
+test('a failed question is answered after a retry', async ({ phone }) => {
+  await phone.loadScenario('freshStrength');
+  await phone.navigate('/coach');
+  await phone.page.route('**/coach', (route) => route.abort());
+  await sendQuestion(phone, '¿Cuánta proteína necesito?');
+  await expect(phone.getText('We couldn’t reach the coach.')).toBeVisible();
+  await phone.page.unroute('**/coach');
+
+  await phone.tap('Try again');
+
+  await expect(getAnswers(phone)).toContainText('proteína');
+});

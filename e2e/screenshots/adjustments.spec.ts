@@ -1,4 +1,5 @@
 import { test } from '../support/fixtures';
+import { grantHealthData } from '../support/health';
 
 const FIRST_VIEWPORT = { isFullLength: false };
 
@@ -33,4 +34,26 @@ test('adjustment log, evidence and weekly review', async ({ phone }) => {
   await phone.setOnline(false);
   await phone.navigate('/adjustments?week=12');
   await phone.capture('log-empty-offline');
+});
+
+test('entries of a race plan, and a review with meals', async ({ phone }) => {
+  await grantHealthData(phone, 'tired');
+  await phone.loadScenario('replay', {
+    startDate: '2027-01-04',
+    goal: { type: 'race', targetDate: '2027-03-28', weekdays: [2, 4, 6] },
+    sessions: [{ effort: 9 }, { effort: 9 }, { effort: 10 }],
+    today: '2027-01-12',
+  });
+  await phone.navigate('/adjustments?week=2');
+  for (const rule of ['volume_down', 'readiness']) {
+    await phone.page.getByTestId(`entry-${rule}`).last().click();
+    await phone.capture(`adjustment-race-${rule}`);
+    await phone.tap(phone.t('back'));
+  }
+
+  await phone.loadScenario('nutritionWeek');
+  await phone.setDate('2027-03-01');
+  await phone.navigate('/reviews');
+  await phone.tap(phone.t('review:weekTitle', { week: 1 }));
+  await phone.capture('review-nutrition');
 });

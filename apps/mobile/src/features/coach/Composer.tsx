@@ -33,6 +33,7 @@ export function Composer(): ReactElement {
       <Row align="flex-end" style={styles.box}>
         <TextInput
           multiline
+          numberOfLines={text === '' ? 1 : undefined}
           aria-label={t('placeholder')}
           placeholder={t('placeholder')}
           placeholderTextColor={colors.secondaryText}
