@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import {
+  Button,
   Column,
   ConfirmSheet,
   EmptyState,
@@ -28,6 +28,7 @@ import { QuestionList } from './QuestionList';
 /** After an answer, fewer suggestions leave more of it on the screen. */
 const FOLLOW_UP_COUNT = 2;
 const RECENT_EXCHANGE_COUNT = 5;
+const PAGE_SIZE = 20;
 
 function Suggestions({ thread }: { thread: readonly Exchange[] }): ReactElement | null {
   const { t } = useTranslation('coach');
@@ -50,42 +51,55 @@ function Suggestions({ thread }: { thread: readonly Exchange[] }): ReactElement 
   );
 }
 
+/** A plain scroll view keeps the messages in reading order for screen readers, which a recycling list does not. */
 function Thread({ thread }: { thread: readonly Exchange[] }): ReactElement {
+  const { t } = useTranslation('coach');
   const format = useFormat();
-  const listRef = useRef<FlashListRef<Exchange>>(null);
-  const lastStatus = thread.at(-1)?.question.status;
+  const scrollRef = useRef<ScrollView>(null);
+  const [hiddenCount, setHiddenCount] = useState(Math.max(0, thread.length - PAGE_SIZE));
+  const exchanges = thread.slice(Math.min(hiddenCount, thread.length - 1));
+  const revealedKeyRef = useRef('');
 
-  // Puts the newest question at the top, so that a long answer is read from its start.
-  useEffect(() => {
-    void listRef.current?.scrollToIndex({ index: thread.length - 1, animated: true });
-  }, [thread.length, lastStatus]);
+  // Puts the newest question at the top when it or its answer arrives, so that a long answer is read from its start.
+  function revealLastExchange({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // Showing earlier messages moves the exchange without resizing it, and must not scroll.
+    const layoutKey = `${thread.length}:${layout.height}`;
+    if (layoutKey !== revealedKeyRef.current) scrollRef.current?.scrollTo({ y: layout.y });
+    revealedKeyRef.current = layoutKey;
+  }
 
   return (
-    <FlashList
-      ref={listRef}
-      data={thread}
-      initialScrollIndex={thread.length - 1}
-      keyExtractor={({ question }) => question.id}
+    <ScrollView
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
       contentContainerStyle={styles.list}
-      renderItem={({ item, index }) => {
-        const date = getCreationDate(item.question);
-        const previous = thread[index - 1];
+    >
+      {hiddenCount > 0 && (
+        <Button
+          label={t('showEarlier')}
+          variant="text"
+          onPress={() => setHiddenCount(Math.max(0, hiddenCount - PAGE_SIZE))}
+        />
+      )}
+      {exchanges.map((exchange, index) => {
+        const date = getCreationDate(exchange.question);
+        const previous = exchanges[index - 1];
+        const isLast = index === exchanges.length - 1;
         return (
-          <Column style={styles.exchange}>
+          <Column key={exchange.question.id} style={styles.exchange} onLayout={isLast ? revealLastExchange : undefined}>
             {(!previous || getCreationDate(previous.question) !== date) && (
               <Text variant="captionStrong" color="secondary" align="center">
                 {format.date(date, 'full')}
               </Text>
             )}
-            <ExchangeView exchange={item} />
-            {index === thread.length - 1 && <Suggestions thread={thread} />}
+            <ExchangeView exchange={exchange} />
+            {isLast && <Suggestions thread={thread} />}
           </Column>
         );
-      }}
-    />
+      })}
+    </ScrollView>
   );
 }
 

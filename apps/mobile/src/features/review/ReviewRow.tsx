@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { WeeklyReview } from '@/api/schema.gen';
 import { ListRow } from '@/components';
-import { joinDetails } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
 import { describeReview } from './reviewText';
 import { SessionRing } from './SessionRing';
@@ -15,7 +14,7 @@ export function ReviewRow({ review: { id, week, date, endDate, summary } }: { re
     <ListRow
       leading={<SessionRing summary={summary} size="small" />}
       title={week === 0 ? t('introTitle') : t('weekTitle', { week })}
-      subtitle={joinDetails(format.dateRange(date, endDate), describeReview(summary, format).headline)}
+      subtitle={`${format.dateRange(date, endDate)}\n${describeReview(summary, format).headline}`}
       onPress={() => router.push({ pathname: '/reviews/[reviewId]', params: { reviewId: id } })}
     />
   );

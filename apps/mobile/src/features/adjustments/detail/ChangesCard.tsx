@@ -16,35 +16,35 @@ const COLLAPSED_SESSION_COUNT = 7;
 
 function ComparisonText({ before, after, isSmall }: Comparison & { isSmall?: boolean }): ReactElement {
   return (
-    <Text variant={isSmall ? 'caption' : 'body'} color="secondary" isTabular>
+    <Text variant={isSmall ? 'caption' : 'body'} color="secondary" isTabular style={styles.shrinking}>
       {before === after ? null : `${before} → `}
       <Text variant={isSmall ? 'label' : 'bodyStrong'}>{after}</Text>
     </Text>
   );
 }
 
-function LineView({
-  line: { label, note, before, after },
-  isSmall,
-}: {
-  line: ChangeLine;
-  isSmall?: boolean;
-}): ReactElement {
-  if (!label) return <ComparisonText before={before} after={after} isSmall={isSmall} />;
+function SessionLine({ line: { label, before, after } }: { line: ChangeLine }): ReactElement {
   return (
-    <Row gap="md" align="flex-start">
-      <Column gap="none" isFlexible>
-        <Text variant={isSmall ? 'caption' : 'body'}>{label}</Text>
-        {note ? (
-          <Text variant="caption" color="secondary">
-            {note}
-          </Text>
-        ) : null}
-      </Column>
-      <Column align="flex-end" style={styles.value}>
-        <ComparisonText before={before} after={after} isSmall={isSmall} />
-      </Column>
+    <Row justify="space-between" isWrapping style={styles.line}>
+      {label ? (
+        <Text variant="caption" style={styles.shrinking}>
+          {label}
+        </Text>
+      ) : null}
+      <ComparisonText before={before} after={after} isSmall />
     </Row>
+  );
+}
+
+function LoadLine({ line: { label, note, before, after } }: { line: ChangeLine }): ReactElement {
+  return (
+    <Column gap="none">
+      <Text variant="label">{label}</Text>
+      <ComparisonText before={before} after={after} />
+      <Text variant="caption" color="secondary">
+        {note}
+      </Text>
+    </Column>
   );
 }
 
@@ -59,7 +59,7 @@ function SessionView({ session, isExpanded }: { session: SessionChanges; isExpan
       {lines.length > 0 && (
         <Column gap="xs" style={styles.nested}>
           {lines.map((line, index) => (
-            <LineView key={index} line={line} isSmall />
+            <SessionLine key={index} line={line} />
           ))}
         </Column>
       )}
@@ -95,7 +95,7 @@ export function ChangesCard({ adjustment, sessions }: ChangesCardProps): ReactEl
       title={t(adjustment.explanation.code === 'reversed' ? 'detail.keptChanges' : 'detail.changes')}
       testID="adjustment-changes"
       accessory={
-        <Column gap="none" align="flex-end">
+        <Column gap="none">
           {totals.map((total) => (
             <ComparisonText key={total.after} {...total} />
           ))}
@@ -113,13 +113,14 @@ export function ChangesCard({ adjustment, sessions }: ChangesCardProps): ReactEl
         />
       )}
       {loadLines.map((line, index) => (
-        <LineView key={index} line={line} />
+        <LoadLine key={index} line={line} />
       ))}
     </DetailCard>
   );
 }
 
 const styles = StyleSheet.create({
-  value: { maxWidth: '52%' },
+  line: { rowGap: 0 },
+  shrinking: { flexShrink: 1 },
   nested: { paddingLeft: spacing.md },
 });

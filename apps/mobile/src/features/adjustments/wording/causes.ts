@@ -91,7 +91,10 @@ export function listCauseEvents(
 }
 
 /** 60 kg × 8, 8, 7 when the sets share a load, and otherwise each set in full. */
-function formatSets(sets: readonly Partial<LoggedSet>[], { training }: WordingContext): string {
+function formatSets(sets: readonly Partial<LoggedSet>[], { t, training }: WordingContext): string {
+  if (sets.every(({ load, reps }) => !load && reps !== undefined)) {
+    return t('cause.repList', { reps: sets.map(({ reps }) => reps).join(', ') });
+  }
   return sets
     .map((set, index) => {
       const isSameLoad = set.load && set.load.value === sets[index - 1]?.load?.value;

@@ -6,23 +6,27 @@ import { joinSentences, type AdjustmentWording, type Explanation, type WordingCo
 /** 52 sets instead of 66. Empty when nothing could be removed. */
 function formatReduction(volume: VolumeComparison, { t, format }: WordingContext): string {
   const { setCountBefore, setCountAfter, minutesBefore, minutesAfter } = volume;
-  const parts: string[] = [];
-  if (setCountAfter !== setCountBefore) {
-    parts.push(t('insteadOf', { after: t('training:setCount', { count: setCountAfter }), before: setCountBefore }));
-  }
-  if (minutesAfter !== minutesBefore) {
-    parts.push(t('insteadOf', { after: format.minutes(minutesAfter), before: format.minutes(minutesBefore) }));
-  }
-  return format.list(parts);
+  const sets =
+    setCountAfter !== setCountBefore &&
+    t('insteadOf', { after: t('training:setCount', { count: setCountAfter }), before: setCountBefore });
+  const minutes =
+    minutesAfter !== minutesBefore &&
+    t('insteadOf', { after: format.minutes(minutesAfter), before: format.minutes(minutesBefore) });
+  return sets && minutes ? t('setsAndMinutes', { sets, minutes }) : sets || minutes || '';
+}
+
+/** Explains why an interval run loses fewer minutes than the percentage suggests. */
+function describeIntervals({ planChanges }: Adjustment, { t }: WordingContext): string | false {
+  return filterChanges(planChanges, 'endurance').some(({ after }) => after?.intervals) && t('intervalNote');
 }
 
 export function describeVolumeDown(
   { code, parameters }: Explanation<'volume_down'>,
-  { week }: Adjustment,
+  adjustment: Adjustment,
   context: WordingContext,
 ): AdjustmentWording {
   const { t } = context;
-  const values = { ...parameters, week, reduction: formatReduction(parameters.volume, context) };
+  const values = { ...parameters, week: adjustment.week, reduction: formatReduction(parameters.volume, context) };
   const cause = t('volumeDown.cause', values);
   if (code !== 'volume_down' && code !== 'volume_down_already_reduced') {
     const summary = t(`volumeDown.${code}`, values);
@@ -38,6 +42,7 @@ export function describeVolumeDown(
     explanation: joinSentences(
       cause,
       t(code === 'volume_down' ? 'volumeDown.effect' : 'volumeDown.repeatEffect', values),
+      describeIntervals(adjustment, context),
       t('volumeDown.outlook'),
       parameters.suggestsPause && t('volumeDown.pauseSuggestion'),
     ),
@@ -67,13 +72,13 @@ export function describeDetraining(
 
 export function describeReadiness(
   { code, parameters }: Explanation<'readiness_reduced'>,
-  { planChanges, scopeDate }: Adjustment,
+  adjustment: Adjustment,
   context: WordingContext,
 ): AdjustmentWording {
   const { t, format } = context;
   const values = {
     ...parameters,
-    date: format.inlineDate(scopeDate, 'full'),
+    date: format.inlineDate(adjustment.scopeDate, 'full'),
     low: LOW_READINESS_LIMIT,
     reduced: REDUCED_READINESS_LIMIT,
     reduction: formatReduction(parameters.volume, context),
@@ -84,11 +89,12 @@ export function describeReadiness(
     explanation: joinSentences(
       t(`${code}.explanation`, values),
       code === 'readiness_reduced' && values.reduction && t('readiness_reduced.effect', values),
+      describeIntervals(adjustment, context),
     ),
     chips:
       code === 'readiness_reduced'
         ? compareVolumes(parameters.volume, context).map(formatComparison)
-        : listRoutineChips(planChanges, context),
+        : listRoutineChips(adjustment.planChanges, context),
   };
 }
 

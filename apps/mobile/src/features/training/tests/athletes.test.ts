@@ -9,6 +9,7 @@ import { describeAdjustment } from '@/features/adjustments/describeAdjustment';
 import { Formatter } from '@/i18n/formatter';
 import { createTestContext } from '@/testing/createTestContext';
 import { createTestPlan, performSession, requirePlan } from '@/testing/trainingDriver';
+import { listWordingDefects } from '@/testing/wordingDefects';
 import { evaluatePlan } from '../commands';
 
 // A longer search: ATHLETE_SEED=7 npx jest athletes
@@ -159,6 +160,10 @@ describe.each(ATHLETES.map((athlete, index) => ({ ...athlete, setup: setups[inde
         [...english, ...spanish].filter((text) => !/^[^{}_]{20,}$/.test(text) || /undefined|NaN/.test(text)),
       ).toEqual([]);
       expect(english.filter((text, index) => text === spanish[index])).toEqual([]);
+    });
+
+    it('has an explanation in both languages for every entry', () => {
+      expect(listWordingDefects(adjustments, plan)).toEqual([]);
     });
 
     if (athlete.behaviour === 'steady') {

@@ -1,8 +1,10 @@
 export const adjustments = {
-  reps_one: '{{count}} rep',
-  reps_other: '{{count}} reps',
+  reps_one: '{{count}}\u00a0rep',
+  reps_other: '{{count}}\u00a0reps',
   omitted: 'Left out',
   insteadOf: '{{after}} instead of {{before}}',
+  setsAndMinutes: '{{sets}}, and {{minutes}}',
+  intervalNote: 'An interval run keeps its warm-up and recoveries: only the repeats get shorter.',
   created: {
     title: 'Plan created',
     summary: '{{goal}} · {{weekCount}} weeks',
@@ -189,6 +191,7 @@ export const adjustments = {
       routineChoice: 'You chose what to train',
     },
     rating: { effort: 'of 10 effort', pain: 'of 10 pain', energy: 'of 10 energy' },
+    repList: '{{reps}} reps',
     painNote: 'Pain {{pain}} of 10',
     goal: 'Goal',
     schedule: 'Schedule',

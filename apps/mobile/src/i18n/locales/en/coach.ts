@@ -1,6 +1,7 @@
 export const coach = {
   overline: 'Answers in Spanish, from your plan',
   placeholder: 'Ask about your plan',
+  showEarlier: 'Show earlier messages',
   send: 'Send',
   tooLong: 'Your question has {{length}} characters. Shorten it to {{limit}}.',
   offline: 'Offline. Your questions are sent when you reconnect. In an emergency, don’t wait: call for help.',

@@ -1,10 +1,12 @@
 import type { adjustments as english } from '../en/adjustments';
 
 export const adjustments: typeof english = {
-  reps_one: '{{count}} rep.',
-  reps_other: '{{count}} reps.',
+  reps_one: '{{count}}\u00a0rep.',
+  reps_other: '{{count}}\u00a0reps.',
   omitted: 'Se omite',
   insteadOf: '{{after}} en vez de {{before}}',
+  setsAndMinutes: '{{sets}}, y {{minutes}}',
+  intervalNote: 'Los intervalos conservan el calentamiento y las pausas: solo se acortan las repeticiones.',
   created: {
     title: 'Plan creado',
     summary: '{{goal}} · {{weekCount}} semanas',
@@ -192,6 +194,7 @@ export const adjustments: typeof english = {
       routineChoice: 'Elegiste qué entrenar',
     },
     rating: { effort: 'de esfuerzo', pain: 'de dolor', energy: 'de energía' },
+    repList: '{{reps}} repeticiones',
     painNote: 'Dolor: {{pain}} de 10',
     goal: 'Objetivo',
     schedule: 'Días',

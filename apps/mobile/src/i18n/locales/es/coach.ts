@@ -3,6 +3,7 @@ import type { coach as english } from '../en/coach';
 export const coach: typeof english = {
   overline: 'Responde con tus datos',
   placeholder: 'Pregunta sobre tu plan',
+  showEarlier: 'Ver mensajes anteriores',
   send: 'Enviar',
   tooLong: 'Tu pregunta tiene {{length}} caracteres. Déjala en {{limit}}.',
   offline:

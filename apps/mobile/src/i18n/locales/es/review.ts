@@ -3,8 +3,8 @@ import type { review as english } from '../en/review';
 export const review: typeof english = {
   title: 'Resumen semanal',
   listTitle: 'Resúmenes semanales',
-  weekTitle: 'Resumen de la semana {{week}}',
-  introTitle: 'Resumen de los días de inicio',
+  weekTitle: 'Tu semana {{week}}',
+  introTitle: 'Tus días de inicio',
   headline: {
     full: 'Semana completa',
     partial: 'Seguiste en marcha',
@@ -39,8 +39,8 @@ export const review: typeof english = {
   adjustments: 'Qué cambió',
   nutrition: {
     title: 'Nutrición',
-    onTarget_one: 'Cumpliste tu objetivo {{done}} de {{count}} día registrado.',
-    onTarget_other: 'Cumpliste tu objetivo {{done}} de {{count}} días registrados.',
+    onTarget_one: 'Cumpliste tu objetivo en {{done}} de {{count}} día registrado.',
+    onTarget_other: 'Cumpliste tu objetivo en {{done}} de {{count}} días registrados.',
     nothingLogged:
       'Esta semana no registraste comidas. Márcalas al comerlas para ver cuánto te acercas a tus objetivos.',
     meals: 'Comidas del plan hechas',
