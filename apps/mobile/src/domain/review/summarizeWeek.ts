@@ -1,9 +1,10 @@
 import type { CheckIn, LoggedSet, ReviewRatings, ReviewSession, ReviewSummary, ReviewVolume } from '@/api/schema.gen';
 import type { PlanSession } from '../adaptation/planView';
+import { isPerformedSet } from '../adaptation/TrainingHistory';
 import { addDays, DAYS_PER_WEEK, getWeekStart, toLocalInstant, type CalendarDate } from '../calendar';
 import { sumBy } from '../collections';
 import { countSets } from '../plan/sessionDuration';
-import { isWorkingSet, sumLiftedKilograms, sumRunMeters } from '../progress/trainingStatistics';
+import { sumLiftedKilograms, sumRunMeters } from '../progress/trainingStatistics';
 
 export const REVIEW_HOUR = 6;
 const NO_VOLUME: ReviewVolume = { setCount: 0, minutes: 0 };
@@ -20,7 +21,7 @@ function isAddedRoutine({ baseline, prescription }: PlanSession): boolean {
 function summarizeSession(session: PlanSession, weekSets: readonly LoggedSet[]): ReviewSession | null {
   const { id: sessionId, date, status, prescription, checkIn } = session;
   if (status === 'paused' || status === 'rest') return null;
-  const sets = weekSets.filter((set) => set.sessionId === sessionId && isWorkingSet(set));
+  const sets = weekSets.filter((set) => set.sessionId === sessionId && isPerformedSet(set));
   const bouts = sets.filter(({ exerciseId }) => exerciseId === prescription.endurance?.exerciseId);
   return {
     sessionId,

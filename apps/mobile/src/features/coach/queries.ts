@@ -11,7 +11,7 @@ export interface Exchange {
   answer?: CoachMessage;
 }
 
-export type SuggestionCode =
+type SuggestionCode =
   | 'nextWeekCut'
   | 'thisWeekCut'
   | 'todayCut'

@@ -18,7 +18,7 @@ export interface CauseEvent {
   sessionId?: string;
 }
 
-export interface LabelledValue {
+interface LabelledValue {
   label: string;
   value: string;
 }
