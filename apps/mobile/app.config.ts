@@ -13,6 +13,29 @@ const HEALTH_CONNECT_PERMISSIONS = [
   'ACTIVE_CALORIES_BURNED',
 ].map((dataType) => `android.permission.health.READ_${dataType}`);
 
+// Expo's template and libraries declare these, and the app uses none of them.
+const UNUSED_PERMISSIONS = [
+  'ACCESS_NOTIFICATION_POLICY',
+  'READ_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'WRITE_EXTERNAL_STORAGE',
+].map((name) => `android.permission.${name}`);
+
+const PERMISSION_TEXTS = {
+  en: {
+    NSCameraUsageDescription: 'Cumbre uses the camera to read barcodes and to photograph dishes.',
+    NSHealthShareUsageDescription:
+      'Cumbre reads your sleep, heart and activity data to fit each session to how recovered you are.',
+    NSHealthUpdateUsageDescription: 'Cumbre never writes to Health.',
+  },
+  es: {
+    NSCameraUsageDescription: 'Cumbre usa la cámara para leer códigos de barras y fotografiar platos.',
+    NSHealthShareUsageDescription:
+      'Cumbre lee tus datos de sueño, corazón y actividad para ajustar cada sesión a tu recuperación.',
+    NSHealthUpdateUsageDescription: 'Cumbre nunca escribe en Salud.',
+  },
+};
+
 // Firebase's plugins fail without these files, so a build that lacks either has no crash reports.
 const FIREBASE_FILES = { ios: './GoogleService-Info.plist', android: './google-services.json' };
 const hasFirebase = Object.values(FIREBASE_FILES).every((path) => existsSync(join(__dirname, path)));
@@ -26,6 +49,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: { en: { ios: PERMISSION_TEXTS.en }, es: { ios: PERMISSION_TEXTS.es } },
   ios: {
     bundleIdentifier: BUNDLE_ID,
     googleServicesFile: hasFirebase ? FIREBASE_FILES.ios : undefined,
@@ -46,15 +70,17 @@ const config: ExpoConfig = {
       'android.permission.SCHEDULE_EXACT_ALARM',
       ...HEALTH_CONNECT_PERMISSIONS,
     ],
+    blockedPermissions: UNUSED_PERMISSIONS,
   },
   plugins: [
     'expo-router',
     'expo-font',
     'expo-sqlite',
+    './plugins/withNotificationIcon',
     [
       'expo-camera',
       {
-        cameraPermission: 'Cumbre uses the camera to read barcodes and to photograph dishes.',
+        cameraPermission: PERMISSION_TEXTS.en.NSCameraUsageDescription,
         microphonePermission: false,
         recordAudioAndroid: false,
       },
@@ -63,9 +89,8 @@ const config: ExpoConfig = {
     [
       '@kingstinct/react-native-healthkit',
       {
-        NSHealthShareUsageDescription:
-          'Cumbre reads your sleep, heart and activity data to fit each session to how recovered you are.',
-        NSHealthUpdateUsageDescription: 'Cumbre never writes to Health.',
+        NSHealthShareUsageDescription: PERMISSION_TEXTS.en.NSHealthShareUsageDescription,
+        NSHealthUpdateUsageDescription: PERMISSION_TEXTS.en.NSHealthUpdateUsageDescription,
         background: false,
       },
     ],
