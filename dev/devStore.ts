@@ -7,6 +7,8 @@ interface DevState extends HealthState {
   clockOffsetMilliseconds: number;
   isOnline: boolean;
   notificationPermission: NotificationPermission;
+  /** The path of a notification that counts as tapped at the next launch. */
+  launchNotificationPath: string | null;
   /** Tests hide the menu's handle, which would otherwise appear in screenshots. */
   isMenuHandleVisible: boolean;
 }
@@ -20,6 +22,7 @@ export const useDevStore = create<DevState>()(
       healthPermission: 'undetermined',
       healthPreset: 'rested',
       notificationPermission: 'undetermined',
+      launchNotificationPath: null,
       isMenuHandleVisible: !navigator.webdriver,
     }),
     { name: 'dev' },

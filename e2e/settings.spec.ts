@@ -59,6 +59,17 @@ test('a reminder of a missing check-in opens that check-in', async ({ phone }) =
   await expect(phone.page.getByRole('slider', { name: 'Effort' })).toBeVisible();
 });
 
+test('a notification that launches the app opens its screen above Today', async ({ phone }) => {
+  await phone.loadScenario('freshStrength');
+  await phone.setState({ launchNotificationPath: '/reviews' });
+
+  await phone.launch();
+
+  await expect(phone.page.getByRole('heading', { name: phone.t('review:listTitle') })).toBeVisible();
+  await phone.tap('Back');
+  await expect(phone.page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
+});
+
 test.describe('on a phone that travels', () => {
   // Chromium accepts one time zone override at a time, so the configured one is removed.
   test.use({ timezoneId: '' });

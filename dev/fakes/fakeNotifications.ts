@@ -21,6 +21,8 @@ export const fakeNotifications: Notifications = {
     useDevStore.setState({ notificationPermission });
     return notificationPermission;
   },
+  isExactAlarmAllowed: async () => true,
+  openExactAlarmSettings: async () => undefined,
   async schedule(notification) {
     scheduledById.set(notification.id, notification);
   },
@@ -31,6 +33,9 @@ export const fakeNotifications: Notifications = {
   cancelAll: async () => scheduledById.clear(),
   subscribeToTaps(listener) {
     tapListeners.add(listener);
+    const { launchNotificationPath } = useDevStore.getState();
+    useDevStore.setState({ launchNotificationPath: null });
+    if (launchNotificationPath) listener(launchNotificationPath);
     return () => tapListeners.delete(listener);
   },
 };

@@ -66,7 +66,8 @@ export function SwitchRow({ value, onChange, ...props }: SwitchRowProps): ReactE
       {...props}
       trailing={
         <Switch
-          aria-label={props.title}
+          // Switch ignores aria-label on iOS and Android.
+          accessibilityLabel={props.title}
           value={value}
           onValueChange={onChange}
           trackColor={{ true: colors.primary, false: tones.neutral.solid }}

@@ -69,7 +69,8 @@ export function RatingSlider({ label, icon, tone, value, valueText, onChange }: 
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // iOS derives the adjustable trait from this value, and none from role="slider".
+          accessibilityRole="adjustable"
           aria-label={label}
           aria-valuemin={MIN_RATING}
           aria-valuemax={MAX_RATING}

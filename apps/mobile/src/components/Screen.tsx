@@ -31,7 +31,12 @@ export function Screen({ header, footer, isScrollable = true, scrollRef, childre
   const insets = useSafeAreaInsets();
   const bottomClearance = useBottomClearance();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator, so the footer needs no inset above it.
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
       {header && <View style={styles.header}>{header}</View>}
       {isScrollable ? (
         <ScrollView

@@ -6,8 +6,9 @@ import {
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { registerOpenSheet, useSheetStore } from '@/store/sheetStore';
 import { createStyles, spacing } from '@/theme';
 import { Button } from './Button';
 import { Column, Row } from './Layout';
@@ -35,11 +36,15 @@ export function Sheet({ title, subtitle, accessory, onClose, children }: SheetPr
 
   useEffect(() => {
     isMountedRef.current = true;
+    // The library only avoids the keyboard of a sheet's own inputs, so a screen's keyboard would cover the sheet.
+    Keyboard.dismiss();
     sheetRef.current?.present();
     return () => {
       isMountedRef.current = false;
     };
   }, []);
+
+  useEffect(() => registerOpenSheet(), []);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -88,6 +93,21 @@ export function Sheet({ title, subtitle, accessory, onClose, children }: SheetPr
         </InsideSheetContext>
       </BottomSheetScrollView>
     </BottomSheetModal>
+  );
+}
+
+/** Wraps the screens, and hides them from VoiceOver and TalkBack while a sheet is open. View ignores `aria-modal`. */
+export function SheetUnderlay({ children }: { children: ReactNode }): ReactElement {
+  const isCovered = useSheetStore((state) => state.openSheetCount > 0);
+  return (
+    <View
+      collapsable={false}
+      accessibilityElementsHidden={isCovered}
+      importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+      style={useStyles().underlay}
+    >
+      {children}
+    </View>
   );
 }
 
@@ -142,6 +162,7 @@ export function ConfirmSheet({
 }
 
 const useStyles = createStyles(({ colors, tones }) => ({
+  underlay: { flex: 1 },
   background: {
     position: 'absolute',
     inset: 0,

@@ -69,6 +69,8 @@ export function TextField({ label, unit, hint, error, ...props }: TextFieldProps
       <InputBox
         aria-label={label}
         hasError={Boolean(error)}
+        // iOS scrolls a multiline input above the keyboard only if the input does not scroll by itself.
+        scrollEnabled={props.multiline ? false : undefined}
         trailing={unit ? <Text color="secondary">{unit}</Text> : null}
         {...props}
       />

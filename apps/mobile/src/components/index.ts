@@ -16,7 +16,7 @@ export { Meter, ProgressBar, ProgressRing } from './Progress';
 export { RatingSlider } from './RatingSlider';
 export { Screen, TabBarHeightContext, useContentPadding } from './Screen';
 export { SegmentedControl } from './SegmentedControl';
-export { ConfirmSheet, Sheet } from './Sheet';
+export { ConfirmSheet, Sheet, SheetUnderlay } from './Sheet';
 export { EmptyState, ErrorState, QueryView, Skeleton } from './States';
 export { Stepper } from './Stepper';
 export { Text } from './Text';

@@ -17,18 +17,21 @@ function toPermission({ authorizationStatus }: NotificationSettings): Notificati
   return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
 }
 
+async function isExactAlarmAllowed(): Promise<boolean> {
+  return (await notifee.getNotificationSettings()).android.alarm !== AndroidNotificationSetting.DISABLED;
+}
+
 async function scheduleNotification({ id, channel, title, body, fireAt, path }: ScheduledNotification): Promise<void> {
   const channelId = await notifee.createChannel({ ...channel, importance: AndroidImportance.HIGH, sound: 'default' });
   // From Android 12, an exact alarm without the user's permission is dropped.
-  const { android } = await notifee.getNotificationSettings();
-  const isExact = channel.id === 'rest' && android.alarm !== AndroidNotificationSetting.DISABLED;
+  const isExact = channel.id === 'rest' && (await isExactAlarmAllowed());
   await notifee.createTriggerNotification(
     {
       id,
       title,
       body,
       data: { path },
-      android: { channelId, pressAction: { id: 'default' } },
+      android: { channelId, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
       ios: { sound: 'default' },
     },
     {
@@ -63,6 +66,8 @@ export function createNotifeeNotifications(): Notifications {
   return {
     getPermission: async () => toPermission(await notifee.getNotificationSettings()),
     requestPermission: async () => toPermission(await notifee.requestPermission()),
+    isExactAlarmAllowed,
+    openExactAlarmSettings: () => notifee.openAlarmPermissionSettings(),
     schedule: scheduleNotification,
     listScheduledIds: () => notifee.getTriggerNotificationIds(),
     cancel: (id) => notifee.cancelNotification(id),

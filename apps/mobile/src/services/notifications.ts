@@ -15,6 +15,9 @@ export interface ScheduledNotification {
 export interface Notifications {
   getPermission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
+  /** False when the system may deliver the rest channel late. It is always true on iOS. */
+  isExactAlarmAllowed(): Promise<boolean>;
+  openExactAlarmSettings(): Promise<void>;
   schedule(notification: ScheduledNotification): Promise<void>;
   listScheduledIds(): Promise<string[]>;
   cancel(id: string): Promise<void>;

@@ -36,6 +36,8 @@ export function createTestServices(clock: Clock): Services {
     notifications: {
       getPermission: async () => 'granted',
       requestPermission: async () => 'granted',
+      isExactAlarmAllowed: async () => true,
+      openExactAlarmSettings: doNothing,
       schedule: doNothing,
       listScheduledIds: async () => [],
       cancel: doNothing,

@@ -16,6 +16,7 @@ import { useCommand } from '@/providers/useCommand';
 import { useServices } from '@/services/services';
 import { CountdownBar } from './CountdownBar';
 import { EndurancePanel } from './EndurancePanel';
+import { ExactAlarmNotice } from './ExactAlarmNotice';
 import { OverviewSheet } from './OverviewSheet';
 import { PlayerHeader } from './PlayerHeader';
 import { createCountdown, updatePlayerState, type Countdown, type PlayerState } from './playerState';
@@ -119,6 +120,7 @@ export function Player({ log, detail, state }: PlayerProps): ReactElement {
         )}
       </StepCard>
       {isStepOpen && (step.kind === 'exercise' || nextStep) && continueButton}
+      {state.countdown && <ExactAlarmNotice />}
       {openSheet === 'overview' && (
         <OverviewSheet
           steps={steps}

@@ -2,16 +2,18 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useLocalSearchParams } from 'expo-router';
 import { startSession } from '@/features/training/commands';
 import { createTestContext } from '@/testing/createTestContext';
+import { createTestServices } from '@/testing/createTestServices';
 import { renderScreen } from '@/testing/renderScreen';
 import { createTestPlan } from '@/testing/trainingDriver';
 import { PlayerScreen } from './PlayerScreen';
 
-async function renderPlayer() {
+async function renderPlayer(notificationOverrides = {}) {
   const context = await createTestContext();
   const { nextSession } = await createTestPlan(context);
   await startSession(context, nextSession.id);
   useLocalSearchParams.mockReturnValue({ sessionId: nextSession.id });
-  renderScreen(<PlayerScreen />, context);
+  const notifications = { ...createTestServices(context.clock).notifications, ...notificationOverrides };
+  renderScreen(<PlayerScreen />, context, { notifications });
   await screen.findByLabelText('Log set 1');
   return { ...context, prescribed: nextSession.prescription.exercises[0] };
 }
@@ -28,6 +30,16 @@ it('logs the prescribed load and reps with one tap', async () => {
   await logFirstSet();
 
   expect(await database.listRecords('loggedSet')).toMatchObject([{ load: prescribed.load, reps: prescribed.target }]);
+});
+
+it('offers the alarm settings during a rest when exact alarms are not allowed', async () => {
+  const openExactAlarmSettings = jest.fn();
+  await renderPlayer({ isExactAlarmAllowed: async () => false, openExactAlarmSettings });
+  await logFirstSet();
+
+  fireEvent.press(await screen.findByText('Allow alarms'));
+
+  expect(openExactAlarmSettings).toHaveBeenCalledTimes(1);
 });
 
 it('carries a changed load over to the next set', async () => {

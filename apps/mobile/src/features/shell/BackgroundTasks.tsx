@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-import { useEffect } from 'react';
 import { useCoachQueue } from '@/features/coach/useCoachQueue';
 import { useHealthImportTask } from '@/features/health/useHealthImport';
 import { useMealPlanUpdates } from '@/features/nutrition/useMealPlanUpdates';
@@ -7,16 +5,9 @@ import { useAchievementTask } from '@/features/progress/useAchievementTask';
 import { useReminderTask } from '@/features/reminders/useReminderTask';
 import { useReviewTask } from '@/features/review/useReviewTask';
 import { useScannerQueues } from '@/features/scanner/useScannerQueues';
-import { useServices } from '@/services/services';
-
-function useNotificationTaps(): void {
-  const { notifications } = useServices();
-  useEffect(() => notifications.subscribeToTaps((path) => router.navigate(path)), [notifications]);
-}
 
 /** Runs the work that belongs to no screen, for as long as an account is open. */
 export function BackgroundTasks(): null {
-  useNotificationTaps();
   useHealthImportTask();
   useMealPlanUpdates();
   useAchievementTask();

@@ -1,13 +1,14 @@
 import { useQuery } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ErrorState, Screen } from '@/components';
+import { ErrorState, Screen, SheetUnderlay } from '@/components';
 import { SyncGate } from '@/features/account/SyncGate';
 import { useServices } from '@/services/services';
 import { useSessionStore } from '@/store/sessionStore';
 import { openAccountDatabase } from './accountDatabase';
 import { AccountProviders } from './AccountProviders';
 import { BackgroundTasks } from './BackgroundTasks';
+import { NotificationTapHandler } from './NotificationTapHandler';
 
 export function MainLayout(): ReactElement | null {
   const userId = useSessionStore((state) => state.account?.userId);
@@ -27,7 +28,10 @@ function AccountStack({ userId }: { userId: string }): ReactElement {
     <AccountProviders database={query.data}>
       <SyncGate>
         <BackgroundTasks />
-        <Stack screenOptions={{ headerShown: false }} />
+        <NotificationTapHandler />
+        <SheetUnderlay>
+          <Stack screenOptions={{ headerShown: false }} />
+        </SheetUnderlay>
       </SyncGate>
     </AccountProviders>
   );

@@ -22,6 +22,8 @@ export function useIsKeyboardVisible(): boolean {
   const [isVisible, setIsVisible] = useState(false);
   useEffect(() => {
     const subscriptions = [
+      // Only iOS emits this event, before the keyboard's animation.
+      Keyboard.addListener('keyboardWillShow', () => setIsVisible(true)),
       Keyboard.addListener('keyboardDidShow', () => setIsVisible(true)),
       Keyboard.addListener('keyboardDidHide', () => setIsVisible(false)),
     ];

@@ -60,6 +60,10 @@ export const player = {
   },
   alert: {
     channel: 'Rest timer',
+    delayed: {
+      message: 'With the screen off, the end-of-rest alert can arrive late until you allow alarms for Cumbre.',
+      action: 'Allow alarms',
+    },
     rest: { title: 'Rest is over', body: 'Time for your next set.' },
     work: { title: 'Time is up', body: 'Log your set and rest.' },
   },

@@ -62,6 +62,11 @@ export const player: typeof english = {
   },
   alert: {
     channel: 'Temporizador de descanso',
+    delayed: {
+      message:
+        'Con la pantalla apagada, el aviso de fin del descanso puede llegar tarde hasta que permitas las alarmas de Cumbre.',
+      action: 'Permitir alarmas',
+    },
     rest: { title: 'Fin del descanso', body: 'Toca la siguiente serie.' },
     work: { title: 'Tiempo cumplido', body: 'Registra la serie y descansa.' },
   },
