@@ -29,3 +29,6 @@ export const EMERGENCY_MINUTES = { minimum: 10, default: 15, maximum: 20 } as co
 
 export const SHORT_BREAK = { minDayCount: 10, volumePercent: 70, loadDropPercent: 10 } as const;
 export const LONG_BREAK = { minDayCount: 21, volumePercent: 60, loadDropPercent: 15 } as const;
+
+/** Someone who was ill rarely opens the app on the first day, so a pause can start this many days ago. */
+export const MAX_PAUSE_BACKDATE_DAY_COUNT = 21;

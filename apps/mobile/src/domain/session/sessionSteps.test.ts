@@ -1,4 +1,4 @@
-import { findNextOpenStepIndex, listSessionSteps } from './sessionSteps';
+import { appendSwappedOutExercises, findNextOpenStepIndex, listSessionSteps } from './sessionSteps';
 
 const prescription = {
   exercises: [
@@ -38,5 +38,18 @@ describe('findNextOpenStepIndex', () => {
 
   it('returns to an earlier exercise that was left open', () => {
     expect(findNextOpenStepIndex(listSessionSteps(prescription, []), 2)).toBe(0);
+  });
+});
+
+describe('appendSwappedOutExercises', () => {
+  it('appends each unprescribed exercise that has sets once', () => {
+    const sets = [createSet('push_up', 0), createSet('leg_press', 0), createSet('leg_press', 1)];
+
+    const actual = appendSwappedOutExercises(
+      prescription,
+      sets.map((set) => ({ ...set, reps: 8 })),
+    );
+
+    expect(actual.exercises.slice(3)).toMatchObject([{ exerciseId: 'leg_press', setCount: 2, target: 8 }]);
   });
 });

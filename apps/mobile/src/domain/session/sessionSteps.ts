@@ -1,5 +1,8 @@
 import type { EnduranceBlock, LoggedSet, PrescribedExercise, Prescription } from '@/api/schema.gen';
 
+import { listExerciseIds } from '../adaptation/substitutes';
+import { isPerformedSet } from '../adaptation/TrainingHistory';
+
 interface StepProgress {
   exerciseId: string;
   /** One item per working set, which is null until the set is logged or skipped. */
@@ -40,6 +43,27 @@ export function listSessionSteps(
   if (!endurance) return steps;
   const { exerciseId } = endurance;
   return [{ kind: 'endurance', exerciseId, block: endurance, sets: listWorkingSets(exerciseId, 1) }, ...steps];
+}
+
+/** Returns `prescription` plus the exercises that were swapped out after a set was logged, so those sets are editable. */
+export function appendSwappedOutExercises(prescription: Prescription, loggedSets: readonly LoggedSet[]): Prescription {
+  const exercises = [...prescription.exercises];
+  for (const { exerciseId, reps, durationSeconds, load } of loggedSets.filter(isPerformedSet)) {
+    if (listExerciseIds({ ...prescription, exercises }).includes(exerciseId)) continue;
+    const target = reps ?? durationSeconds ?? 0;
+    exercises.push({
+      exerciseId,
+      slotId: exerciseId,
+      setCount: loggedSets.filter((set) => set.exerciseId === exerciseId && !set.isWarmUp).length,
+      measure: reps === undefined ? 'seconds' : 'reps',
+      target,
+      baseTarget: target,
+      maxTarget: target,
+      restSeconds: 0,
+      load,
+    });
+  }
+  return { ...prescription, exercises };
 }
 
 export function countOpenSets(steps: readonly SessionStep[]): number {

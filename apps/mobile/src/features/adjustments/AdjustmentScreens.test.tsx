@@ -1,8 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router, useLocalSearchParams } from 'expo-router';
+import { toQueryContext } from '@/database';
 import { loadThread } from '@/features/coach/queries';
+import { reportPain, swapExercise } from '@/features/training/commands';
+import { loadSwapOptions } from '@/features/training/queries';
 import { createFixedPlan, findSession, listEntries, performNext } from '@/testing/fixedPlan';
 import { renderScreen } from '@/testing/renderScreen';
+import { requirePlan } from '@/testing/trainingDriver';
 import { AdjustmentLogScreen } from './AdjustmentLogScreen';
 import { AdjustmentScreen } from './detail/AdjustmentScreen';
 
@@ -85,5 +89,36 @@ describe('an entry', () => {
 
     await waitFor(() => expect(router.dismissTo).toHaveBeenCalledWith('/coach'));
     expect(await loadThread(context.database)).toMatchObject([{ question: { adjustmentId: adjustment.id } }]);
+  });
+});
+
+describe('undoing an entry', () => {
+  async function undoEntry(context, adjustment, label) {
+    useLocalSearchParams.mockReturnValue({ adjustmentId: adjustment.id });
+    renderScreen(<AdjustmentScreen />, context);
+    fireEvent.press(await screen.findByText(label));
+    fireEvent.press(screen.getAllByText(label).at(-1));
+    await screen.findByTestId('adjustment-revisions');
+  }
+
+  it('lifts the restriction of a deleted pain report', async () => {
+    const context = await createFixedPlan();
+    const [adjustment] = await reportPain(context, { pain: 6, painAreas: ['knee'] });
+
+    await undoEntry(context, adjustment, 'Delete this report');
+
+    expect((await requirePlan(context)).restrictions).toEqual([]);
+  });
+
+  it('restores the exercise of a lasting swap', async () => {
+    const context = await createFixedPlan();
+    const { id: sessionId, prescription: expected } = (await requirePlan(context)).nextSession;
+    const source = { sessionId, exerciseId: expected.exercises[0].exerciseId };
+    const [{ id: replacementId }] = await loadSwapOptions(toQueryContext(context), source);
+    const [adjustment] = await swapExercise(context, { ...source, replacementId, scope: 'from_now_on' });
+
+    await undoEntry(context, adjustment, 'Undo this swap');
+
+    expect((await requirePlan(context)).nextSession.prescription).toEqual(expected);
   });
 });

@@ -11,8 +11,14 @@ import {
   PageTitle,
   playSuccessHaptic,
   Screen,
+  Text,
 } from '@/components';
-import { MAX_EFFORT_THRESHOLD, PAIN_THRESHOLD } from '@/domain/adaptation/thresholds';
+import {
+  MAX_EFFORT_THRESHOLD,
+  PAIN_THRESHOLD,
+  RESTRICTION_DAY_COUNT,
+  SEVERE_PAIN_THRESHOLD,
+} from '@/domain/adaptation/thresholds';
 import { isPerformedSet } from '@/domain/adaptation/TrainingHistory';
 import { XP_PER_CHECK_IN, XP_PER_SESSION } from '@/domain/progress/level';
 import { deleteCheckIn, saveCheckIn } from '@/features/training/commands';
@@ -55,6 +61,7 @@ export function CheckInForm({ detail: { session, sets } }: { detail: SessionDeta
       showResult({
         adjustments,
         earnedXp: original ? 0 : XP_PER_SESSION + XP_PER_CHECK_IN,
+        hasSeverePain: ratings.pain >= SEVERE_PAIN_THRESHOLD,
         hasUnpairedMaxEffort: isNewMaxEffort && !isPaired && session.week !== lastWeek,
       });
     });
@@ -77,7 +84,16 @@ export function CheckInForm({ detail: { session, sets } }: { detail: SessionDeta
           subtitle={joinDetails(text.sessionTitle(session.prescription), summary)}
         />
       }
-      footer={<Button label={t('save')} isLoading={saving.isRunning} onPress={save} />}
+      footer={
+        <>
+          {ratings.pain >= PAIN_THRESHOLD && ratings.painAreas.length === 0 && (
+            <Text variant="caption" color="health" align="center" aria-live="polite">
+              {t('painAreaHint', { dayCount: RESTRICTION_DAY_COUNT })}
+            </Text>
+          )}
+          <Button label={t('save')} isLoading={saving.isRunning} onPress={save} />
+        </>
+      }
     >
       <PageTitle title={t('question')} />
       <Card style={{ gap: spacing.sm, paddingBottom: spacing.sm }}>

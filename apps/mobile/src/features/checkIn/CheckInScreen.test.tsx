@@ -52,3 +52,12 @@ it('restores the cut week when the second check-in of a pair is deleted', async 
   const { setCount, baselineSetCount } = (await requirePlan(context)).weeks[1];
   expect(setCount).toBe(baselineSetCount);
 });
+
+it('recommends an evaluation for severe pain without an area', async () => {
+  await renderCheckIn([null]);
+  raiseRating('Pain', 7);
+
+  fireEvent.press(screen.getByText('Save check-in'));
+
+  expect(await screen.findByText(/have it checked by a doctor/)).toBeOnTheScreen();
+});

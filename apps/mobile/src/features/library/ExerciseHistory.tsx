@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LoggedSet } from '@/api/schema.gen';
 import { Card, Icon, ListCard, ListRow, QueryView, Row, Text } from '@/components';
 import { groupBy } from '@/domain/collections';
 import { findBestSet, findHeaviestSet } from '@/domain/session/personalRecords';
+import { openSession } from '@/features/plan/navigation';
 import { useTrainingText } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
 import { useLocalQuery } from '@/providers/useLocalQuery';
@@ -70,8 +70,8 @@ function RecentSessions({ sets }: { sets: readonly LoggedSet[] }): ReactElement 
         <ListRow
           key={sessionId}
           title={format.date((sessionSets[0] as LoggedSet).date, 'full')}
-          subtitle={sessionSets.map((set) => text.loggedSet(set)).join(' · ')}
-          onPress={() => router.push({ pathname: '/session/[sessionId]', params: { sessionId } })}
+          subtitle={text.loggedSets(sessionSets)}
+          onPress={() => openSession(sessionId)}
         />
       ))}
     </ListCard>

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,8 +15,8 @@ import {
   SegmentedControl,
 } from '@/components';
 import type { PlanView } from '@/domain/adaptation/planView';
-import { LONG_BREAK, SHORT_BREAK } from '@/domain/adaptation/thresholds';
-import { addDays, type CalendarDate, countDaysBetween, DAYS_PER_WEEK } from '@/domain/calendar';
+import { LONG_BREAK, MAX_PAUSE_BACKDATE_DAY_COUNT, SHORT_BREAK } from '@/domain/adaptation/thresholds';
+import { addDays, type CalendarDate, countDaysBetween, listDates } from '@/domain/calendar';
 import { clamp } from '@/domain/collections';
 import { FieldCard } from '@/features/onboarding/fields/FieldCard';
 import { pausePlan } from '@/features/training/commands';
@@ -38,15 +39,18 @@ function PauseForm({ plan: { goal } }: { plan: PlanView }): ReactElement {
   const format = useFormat();
   const today = useToday();
   const [reason, setReason] = useState<PauseReason>('illness');
-  const [startDate, setStartDate] = useState(today);
-  const [chosenDayCount, setChosenDayCount] = useState(DEFAULT_DAY_COUNT);
+  const earliestDate = addDays(today, -Math.min(MAX_PAUSE_BACKDATE_DAY_COUNT, countDaysBetween(goal.startDate, today)));
+  const params = useLocalSearchParams<{ startDate?: string }>();
+  const [startDate, setStartDate] = useState(
+    () => listDates(earliestDate, today).find((date) => date === params.startDate) ?? today,
+  );
+  // A pause that opens with a past start date covers the days through yesterday.
+  const [chosenDayCount, setChosenDayCount] = useState(countDaysBetween(startDate, today) || DEFAULT_DAY_COUNT);
   const [editedEnd, setEditedEnd] = useState<'from' | 'until'>('until');
   const [isPreviewOpen, setIsPreviewOpen] = useState(false);
 
   const dayCount = clamp(chosenDayCount, 1, countDaysBetween(startDate, goal.targetDate) + 1);
   const endDate = addDays(startDate, dayCount - 1);
-  // Someone who was ill rarely opens the app on the first day, so a pause can start up to a week ago.
-  const earliestDate = addDays(today, -Math.min(DAYS_PER_WEEK, countDaysBetween(goal.startDate, today)));
   const trainingBreak = [LONG_BREAK, SHORT_BREAK].find(({ minDayCount }) => dayCount >= minDayCount);
 
   function selectDate(date: CalendarDate): void {

@@ -11,3 +11,7 @@ export function openSession(sessionId: string): void {
 export function openPlayer(sessionId: string): void {
   router.push({ pathname: '/player/[sessionId]', params: { sessionId } });
 }
+
+export function openCheckIn(sessionId: string): void {
+  router.push({ pathname: '/check-in/[sessionId]', params: { sessionId } });
+}

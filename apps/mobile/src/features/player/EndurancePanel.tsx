@@ -9,28 +9,29 @@ import { useFormat } from '@/i18n/useFormat';
 import { useCommand } from '@/providers/useCommand';
 import { useServices } from '@/services/services';
 import { EnduranceForm, type EnduranceValues } from './EnduranceForm';
+import type { StopwatchState } from './playerState';
+import { cancelSegmentAlerts, scheduleSegmentAlerts } from './segmentAlerts';
 import { Stopwatch } from './Stopwatch';
 
 interface EndurancePanelProps {
   log: SessionLog;
   step: EnduranceStep;
-  stopwatchStartTime: number | null;
-  onStopwatchChange: (startTime: number | null) => void;
+  stopwatch: StopwatchState;
+  onStopwatchChange: (stopwatch: StopwatchState) => void;
 }
 
 /** A run or cardio bout: its intervals and paces, an optional stopwatch, and its duration and distance. */
 export function EndurancePanel({
   log,
   step,
-  stopwatchStartTime,
+  stopwatch: { stopwatchStartTime, stopwatchSeconds },
   onStopwatchChange,
 }: EndurancePanelProps): ReactElement {
   const { t } = useTranslation(['player', 'common']);
-  const { clock } = useServices();
+  const services = useServices();
   const format = useFormat();
   const text = useTrainingText();
   const saving = useCommand(logSet);
-  const [timedSeconds, setTimedSeconds] = useState<number>();
   const [isEditing, setIsEditing] = useState(false);
   const { block, exerciseId } = step;
   const [logged] = step.sets;
@@ -40,6 +41,18 @@ export function EndurancePanel({
       playSuccessHaptic();
       setIsEditing(false);
     });
+  }
+
+  function startStopwatch(): void {
+    const startTime = services.clock.getNow().getTime() - (stopwatchSeconds ?? 0) * 1000;
+    const { intervals } = block;
+    onStopwatchChange({ stopwatchStartTime: startTime });
+    if (intervals) void scheduleSegmentAlerts(services, format, { sessionId: log.sessionId, intervals, startTime });
+  }
+
+  function stopStopwatch(elapsedSeconds: number): void {
+    onStopwatchChange({ stopwatchStartTime: null, stopwatchSeconds: elapsedSeconds });
+    void cancelSegmentAlerts(services.notifications);
   }
 
   function renderEntry(): ReactElement | null {
@@ -59,17 +72,16 @@ export function EndurancePanel({
     }
     return (
       <>
-        {!logged && !log.finishedAt && timedSeconds === undefined && (
+        {!logged && !log.finishedAt && (
           <Button
             variant="secondary"
             icon="play"
-            label={t('run.start')}
-            onPress={() => onStopwatchChange(clock.getNow().getTime())}
+            label={t(stopwatchSeconds ? 'run.resume' : 'run.start')}
+            onPress={startStopwatch}
           />
         )}
         <EnduranceForm
-          key={timedSeconds}
-          initial={logged ?? { durationSeconds: timedSeconds ?? block.minutes * 60 }}
+          initial={logged ?? { durationSeconds: stopwatchSeconds ?? block.minutes * 60 }}
           onSubmit={save}
         />
       </>
@@ -78,16 +90,7 @@ export function EndurancePanel({
 
   return (
     <Column>
-      {stopwatchStartTime !== null && (
-        <Stopwatch
-          block={block}
-          startTime={stopwatchStartTime}
-          onStop={(elapsedSeconds) => {
-            setTimedSeconds(elapsedSeconds);
-            onStopwatchChange(null);
-          }}
-        />
-      )}
+      {stopwatchStartTime !== null && <Stopwatch block={block} startTime={stopwatchStartTime} onStop={stopStopwatch} />}
       <DividedList>
         {text.enduranceSteps(block).map(({ label, amount, guidance }) => (
           <ListRow

@@ -1,10 +1,12 @@
 import { useKeepAwake } from 'expo-keep-awake';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SessionLog } from '@/api/schema.gen';
 import { Button, ConfirmSheet, navigateBack, Screen } from '@/components';
 import { isPerformedSet } from '@/domain/adaptation/TrainingHistory';
 import {
+  appendSwappedOutExercises,
   countOpenSets,
   findNextOpenStepIndex,
   listSessionSteps,
@@ -38,13 +40,16 @@ export function Player({ log, detail, state }: PlayerProps): ReactElement {
   const text = useTrainingText();
   const { sessionId } = log;
   const updating = useCommand(updatePlayerState);
-  const endSession = useSessionEnd(sessionId);
+  const endSession = useSessionEnd(sessionId, (ending) =>
+    ending === 'finish' ? router.replace({ pathname: '/check-in/[sessionId]', params: { sessionId } }) : navigateBack(),
+  );
   const [openSheet, setOpenSheet] = useState<'overview' | SessionEnding | null>(null);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useCountdownAlert(sessionId, state.countdown);
 
-  const steps = listSessionSteps(detail.session.prescription, detail.sets, state.setCounts);
-  const [initialIndex] = useState(() => findNextOpenStepIndex(steps, -1) ?? 0);
+  const prescription = log.finishedAt ? appendSwappedOutExercises(log.prescription, detail.sets) : log.prescription;
+  const steps = listSessionSteps(prescription, detail.sets, state.setCounts);
+  const [initialIndex] = useState(() => (log.finishedAt ? 0 : (findNextOpenStepIndex(steps, -1) ?? 0)));
   const currentIndex = Math.min(state.stepIndex ?? initialIndex, steps.length - 1);
   const step = steps[currentIndex] as SessionStep;
   const openSetCount = countOpenSets(steps);
@@ -111,12 +116,7 @@ export function Player({ log, detail, state }: PlayerProps): ReactElement {
             }
           />
         ) : (
-          <EndurancePanel
-            log={log}
-            step={step}
-            stopwatchStartTime={state.stopwatchStartTime}
-            onStopwatchChange={(stopwatchStartTime) => updateState({ stopwatchStartTime })}
-          />
+          <EndurancePanel log={log} step={step} stopwatch={state} onStopwatchChange={updateState} />
         )}
       </StepCard>
       {isStepOpen && (step.kind === 'exercise' || nextStep) && continueButton}

@@ -17,9 +17,13 @@ export interface PlayerState {
   /** The set counts that the user has raised, by exercise id. */
   setCounts: Record<string, number>;
   countdown: Countdown | null;
-  /** When the run's stopwatch started, in epoch milliseconds. */
+  /** When the running stopwatch showed zero, in epoch milliseconds. It is null while the stopwatch is stopped. */
   stopwatchStartTime: number | null;
+  /** The elapsed time at which the stopwatch was last stopped. */
+  stopwatchSeconds?: number;
 }
+
+export type StopwatchState = Pick<PlayerState, 'stopwatchStartTime' | 'stopwatchSeconds'>;
 
 export async function loadPlayerState(reader: RecordReader, sessionId: string): Promise<PlayerState> {
   const stored = await reader.getLocalValue<PlayerState>(`${LOCAL_KEY}:${sessionId}`);

@@ -1,9 +1,8 @@
-import { router } from 'expo-router';
-import { navigateBack } from '@/components';
 import type { CommandContext } from '@/database';
 import { discardSession, finishSession } from '@/features/training/commands';
 import { useCommand } from '@/providers/useCommand';
 import { useServices } from '@/services/services';
+import { cancelSegmentAlerts } from './segmentAlerts';
 import { clearPlayerState } from './playerState';
 import { COUNTDOWN_NOTIFICATION_ID } from './useCountdownAlert';
 
@@ -15,13 +14,17 @@ async function endSession(context: CommandContext, input: { sessionId: string; e
   await clearPlayerState(context, input.sessionId);
 }
 
-export function useSessionEnd(sessionId: string): (ending: SessionEnding) => void {
+/** Returns a function that ends the session, cancels its alerts and then calls `onEnded`. */
+export function useSessionEnd(
+  sessionId: string,
+  onEnded: (ending: SessionEnding) => void,
+): (ending: SessionEnding) => void {
   const { notifications } = useServices();
   const command = useCommand(endSession);
   return (ending) =>
     command.run({ sessionId, ending }, () => {
       void notifications.cancel(COUNTDOWN_NOTIFICATION_ID);
-      if (ending === 'finish') router.replace({ pathname: '/check-in/[sessionId]', params: { sessionId } });
-      else navigateBack();
+      void cancelSegmentAlerts(notifications);
+      onEnded(ending);
     });
 }

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,7 +5,7 @@ import type { CheckIn } from '@/api/schema.gen';
 import { Button, Card, ListCard, Meter, Pill, Row, SectionHeader, Text } from '@/components';
 import { listExerciseIds } from '@/domain/adaptation/substitutes';
 import { isPerformedSet } from '@/domain/adaptation/TrainingHistory';
-import { openPlayer } from '@/features/plan/navigation';
+import { openCheckIn, openPlayer } from '@/features/plan/navigation';
 import type { SessionDetail } from '@/features/training/queries';
 import { useTrainingText } from '@/features/training/trainingText';
 import { useTheme } from '@/theme';
@@ -28,7 +27,6 @@ export function LoggedContent({ detail, isEditable }: { detail: SessionDetail; i
   const { id: sessionId, prescription, checkIn } = detail.session;
   const sets = detail.sets.filter(isPerformedSet);
   const exerciseIds = new Set([...listExerciseIds(prescription), ...sets.map(({ exerciseId }) => exerciseId)]);
-  const openCheckIn = (): void => router.push({ pathname: '/check-in/[sessionId]', params: { sessionId } });
 
   return (
     <>
@@ -45,14 +43,18 @@ export function LoggedContent({ detail, isEditable }: { detail: SessionDetail; i
       {(checkIn || isEditable) && (
         <SectionHeader
           title={t('session.checkIn')}
-          link={checkIn && isEditable ? { label: t('session.editCheckIn'), onPress: openCheckIn } : undefined}
+          link={
+            checkIn && isEditable
+              ? { label: t('session.editCheckIn'), onPress: () => openCheckIn(sessionId) }
+              : undefined
+          }
         />
       )}
       {checkIn && <CheckInCard checkIn={checkIn} />}
       {!checkIn && isEditable && (
         <Card>
           <Text color="secondary">{t('session.noCheckIn')}</Text>
-          <Button label={t('session.addCheckIn')} onPress={openCheckIn} />
+          <Button label={t('session.addCheckIn')} onPress={() => openCheckIn(sessionId)} />
         </Card>
       )}
     </>

@@ -20,6 +20,8 @@ import { useCommand } from '@/providers/useCommand';
 import { useToday } from '@/services/useNow';
 import { showToast } from '@/store/toastStore';
 
+import { StartTodaySheet } from './StartTodaySheet';
+
 const FLEXIBLE = { flex: 1 };
 
 /** What can be done with a planned, missed or skipped session of the active plan. */
@@ -83,17 +85,7 @@ export function SessionActions({ plan, session }: { plan: PlanView; session: Pla
         />
       </Row>
 
-      {openSheet === 'start' && (
-        <PreviewSheet
-          title={t('session.startTodayTitle')}
-          message={t('session.startTodayMessage')}
-          confirmLabel={t('session.start')}
-          command={startSession}
-          input={session.id}
-          onConfirmed={() => openPlayer(session.id)}
-          onClose={closeSheet}
-        />
-      )}
+      {openSheet === 'start' && <StartTodaySheet sessionId={session.id} onClose={closeSheet} />}
       {openSheet === 'move' && firstMoveDate && (
         <MoveSheet
           session={session}

@@ -16,10 +16,12 @@ import {
   SectionHeader,
 } from '@/components';
 import type { PlanView } from '@/domain/adaptation/planView';
+import { isPerformedSet } from '@/domain/adaptation/TrainingHistory';
 import { AdjustmentRow } from '@/features/adjustments/AdjustmentRow';
 import { EventGuidance } from '@/features/goal/EventGuidance';
 import { openPlayer } from '@/features/plan/navigation';
 import { SessionStatusPill } from '@/features/plan/SessionStatusPill';
+import { describePerformedSets } from '@/features/training/describePerformedSets';
 import { usePlan, useSession } from '@/features/training/hooks';
 import type { SessionDetail } from '@/features/training/queries';
 import { joinDetails, useTrainingText } from '@/features/training/trainingText';
@@ -63,6 +65,10 @@ function SessionOverview({ detail, plan }: { detail: SessionDetail; plan: PlanVi
   const isInCurrentPlan = plan.sessions.some(({ id }) => id === session.id);
   const isEditable = isInCurrentPlan && plan.goal.status === 'active';
 
+  const summary = log?.finishedAt
+    ? describePerformedSets(format, prescription, detail.sets.filter(isPerformedSet))
+    : text.sessionSummary(prescription);
+
   function renderFooter(): ReactNode {
     if (prescription.event) {
       const label = t(isEditable ? 'goalReached.action' : 'goalCompleted.action');
@@ -96,7 +102,7 @@ function SessionOverview({ detail, plan }: { detail: SessionDetail; plan: PlanVi
       footer={renderFooter()}
     >
       <Column gap="sm">
-        <PageTitle title={text.sessionTitle(prescription)} subtitle={text.sessionSummary(prescription)} />
+        <PageTitle title={text.sessionTitle(prescription)} subtitle={summary} />
         <Row isWrapping>
           <SessionStatusPill session={session} />
           {session.date !== session.originalDate && (

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Pause } from '@/api/schema.gen';
 import { Button, Card, Column, DividedList, IconTile, Row, Text, type IconName } from '@/components';
 import type { PlanView } from '@/domain/adaptation/planView';
+import { StartTodaySheet } from '@/features/session/StartTodaySheet';
 import { endPause } from '@/features/training/commands';
 import { useFormat } from '@/i18n/useFormat';
 import { useCommand } from '@/providers/useCommand';
@@ -41,8 +42,9 @@ function RestSummary({ plan, icon, title, message }: RestSummaryProps): ReactEle
 export function RestCard({ plan, reason }: { plan: PlanView; reason: RestReason }): ReactElement {
   const { t } = useTranslation('today');
   const { nextSession } = plan;
-  // A new plan's first session is the primary action. After that, resting is.
+  // A new plan's first session is the primary action and starts at once. After that, resting is, and a start is previewed.
   const hasTrained = plan.sessions.some(({ log }) => log);
+  const [isPreviewOpen, setIsPreviewOpen] = useState(false);
   return (
     <Card testID="today-card">
       <CardOverline plan={plan} status={{ label: t('status.rest'), tone: 'recovery' }} />
@@ -59,10 +61,14 @@ export function RestCard({ plan, reason }: { plan: PlanView; reason: RestReason 
             label={t('rest.startEarly')}
             variant={hasTrained ? 'secondary' : 'primary'}
             isCompact
+            {...(hasTrained && { onPress: () => setIsPreviewOpen(true) })}
           />
         )}
         <EmergencyButton />
       </Row>
+      {isPreviewOpen && nextSession && (
+        <StartTodaySheet sessionId={nextSession.id} onClose={() => setIsPreviewOpen(false)} />
+      )}
     </Card>
   );
 }

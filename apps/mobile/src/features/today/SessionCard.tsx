@@ -16,6 +16,7 @@ import { useCommand } from '@/providers/useCommand';
 import { useLocalQuery } from '@/providers/useLocalQuery';
 import { spacing } from '@/theme';
 import { CardOverline, EmergencyButton, NextSessionRow, StartButton } from './cardParts';
+import { OpenSessionActions } from './OpenSessionActions';
 
 interface SessionCardProps {
   kind: 'planned' | 'low_readiness' | 'in_progress' | 'finished';
@@ -68,7 +69,7 @@ function SessionActions({ kind, plan, session }: SessionCardProps): ReactElement
         </Column>
       );
     case 'in_progress':
-      return <StartButton session={session} label={t('resumeSession')} />;
+      return <OpenSessionActions session={session} />;
     case 'finished':
       return (
         <Column gap="none">

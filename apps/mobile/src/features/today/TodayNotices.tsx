@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Adjustment } from '@/api/schema.gen';
@@ -6,9 +5,11 @@ import { ListCard, ListRow } from '@/components';
 import type { PlanView } from '@/domain/adaptation/planView';
 import { XP_PER_CHECK_IN } from '@/domain/progress/level';
 import { AdjustmentRow } from '@/features/adjustments/AdjustmentRow';
+import { openCheckIn } from '@/features/plan/navigation';
 import { PlanNotices } from '@/features/plan/PlanNotices';
 import { RestrictionNotice } from '@/features/training/RestrictionNotice';
 import { useToday } from '@/services/useNow';
+import { MissedSessionsCard } from './MissedSessionsCard';
 import { findUnratedSession } from './todayState';
 
 /** What needs the user's attention besides today's session. */
@@ -34,10 +35,11 @@ export function TodayNotices({
               session: t(`training:title.${unratedSession.prescription.titleCode}`),
               xp: XP_PER_CHECK_IN,
             })}
-            onPress={() => router.push({ pathname: '/check-in/[sessionId]', params: { sessionId: unratedSession.id } })}
+            onPress={() => openCheckIn(unratedSession.id)}
           />
         </ListCard>
       )}
+      <MissedSessionsCard plan={plan} />
       {latestChange && (
         <ListCard testID="latest-change">
           <AdjustmentRow adjustment={latestChange} />

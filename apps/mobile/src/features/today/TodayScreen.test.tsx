@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { startSession } from '@/features/training/commands';
 import { useSyncStore } from '@/sync/syncStore';
 import { createTestContext } from '@/testing/createTestContext';
 import { createTestHealthSource, EXHAUSTED_VALUES, TIRED_VALUES } from '@/testing/createTestHealthSource';
 import { renderScreen } from '@/testing/renderScreen';
-import { createTestPlan } from '@/testing/trainingDriver';
+import { createTestPlan, logPrescribedSets } from '@/testing/trainingDriver';
 import { TodayScreen } from './TodayScreen';
 
 const date = '2027-01-04';
@@ -29,6 +30,28 @@ describe('TodayScreen', () => {
         params: { sessionId: plan.sessions[0].id },
       }),
     );
+  });
+
+  it("shows today's session once an empty one from an earlier day is put back", async () => {
+    await startSession(context, plan.sessions[0].id);
+    context.clock.setDate('2027-01-05');
+    renderScreen(<TodayScreen />, context);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Put it back' }));
+
+    expect(await screen.findByRole('button', { name: 'Start session' })).toBeOnTheScreen();
+  });
+
+  it('opens the check-in when a session from an earlier day is finished', async () => {
+    const sessionId = plan.sessions[0].id;
+    await logPrescribedSets(context, await startSession(context, sessionId));
+    context.clock.setDate('2027-01-05');
+    renderScreen(<TodayScreen />, context);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Finish and check in' }));
+
+    await screen.findByRole('button', { name: 'Start session' });
+    expect(router.push).toHaveBeenCalledWith({ pathname: '/check-in/[sessionId]', params: { sessionId } });
   });
 
   it('scores readiness from a morning check', async () => {

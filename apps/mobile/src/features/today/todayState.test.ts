@@ -4,7 +4,7 @@ import { pausePlan, recordGoalResult, skipSession, startSession } from '@/featur
 import { createTestContext } from '@/testing/createTestContext';
 import { createTestPlan, performSession, requirePlan } from '@/testing/trainingDriver';
 import { loadToday } from './queries';
-import { findUnratedSession, getTodayState } from './todayState';
+import { findUnratedSession, getTodayState, listMissedSessions } from './todayState';
 
 let context;
 let firstSession;
@@ -77,5 +77,25 @@ describe('findUnratedSession', () => {
     await performSession(context, firstSession, { effort: null });
 
     expect(findUnratedSession(await requirePlan(context), today) !== null).toBe(expected);
+  });
+});
+
+describe('listMissedSessions', () => {
+  async function listMissedDates(today) {
+    context.clock.setDate(today);
+    return listMissedSessions(await requirePlan(context), today).map(({ date }) => date);
+  }
+
+  it('lists the sessions missed since the last performed one', async () => {
+    await performSession(context, (await requirePlan(context)).sessions[1]);
+
+    expect(await listMissedDates('2027-01-11')).toEqual(['2027-01-07', '2027-01-09']);
+  });
+
+  it('lists none once a backdated pause covers them', async () => {
+    context.clock.setDate('2027-01-14');
+    await pausePlan(context, { startDate: '2027-01-04', endDate: '2027-01-13', reason: 'illness' });
+
+    expect(await listMissedDates('2027-01-14')).toEqual([]);
   });
 });

@@ -58,3 +58,12 @@ export function findUnratedSession(plan: PlanView, today: CalendarDate): PlanSes
     plan.sessions.filter(({ date, log, checkIn }) => date >= startDate && log?.finishedAt && !checkIn).at(-1) ?? null
   );
 }
+
+/** Returns the sessions missed since the user last trained, paused or skipped, oldest first. */
+export function listMissedSessions(plan: PlanView, today: CalendarDate): PlanSession[] {
+  if (plan.currentPause || today >= plan.goal.targetDate) return [];
+  const sessions = plan.sessions.filter(
+    ({ date, status }) => date <= today && status !== 'planned' && status !== 'rest',
+  );
+  return sessions.slice(sessions.findLastIndex(({ status }) => status !== 'missed') + 1);
+}

@@ -1,4 +1,4 @@
-import type { LoggedSet, SessionLog } from '@/api/schema.gen';
+import type { LoggedSet, Prescription, SessionLog } from '@/api/schema.gen';
 import { EXERCISE_CATALOG } from '@/catalog/exercises';
 import type { QueryContext, RecordReader } from '@/database';
 import { buildAdjustmentLog } from '@/domain/adaptation/adjustmentLog';
@@ -20,7 +20,7 @@ export interface SessionDetail {
   session: PlanSession;
   /** Warm-up sets first, then by set index. */
   sets: LoggedSet[];
-  /** The working sets of the last earlier session that had each exercise, by exercise id. */
+  /** The working sets of the last earlier session that had each exercise at the same intensity, by exercise id. */
   previousSets: Map<string, LoggedSet[]>;
 }
 
@@ -45,16 +45,26 @@ async function loadPreviousGoalLogs(reader: RecordReader, goalId: string): Promi
   return new TrainingHistory({ sessionLog }).logs;
 }
 
-/** Returns each exercise's performed sets in the last of `logs` that has any. */
+function findLoadPercent({ exercises }: Prescription, exerciseId: string): number | undefined {
+  return exercises.find((exercise) => exercise.exerciseId === exerciseId)?.loadPercent;
+}
+
+/** Returns each exercise's performed sets in the last of `logs` that has any at the `loadPercent` of `current`. */
 async function loadLastSets(
   reader: RecordReader,
   logs: readonly SessionLog[],
+  current: Prescription,
   exerciseIds: readonly string[],
 ): Promise<Map<string, LoggedSet[]>> {
   const lastSets = new Map<string, LoggedSet[]>();
   for (const { sessionId, prescription } of [...logs].reverse()) {
     if (lastSets.size === exerciseIds.length) break;
-    const missingIds = listExerciseIds(prescription).filter((id) => exerciseIds.includes(id) && !lastSets.has(id));
+    const missingIds = listExerciseIds(prescription).filter(
+      (id) =>
+        exerciseIds.includes(id) &&
+        !lastSets.has(id) &&
+        findLoadPercent(prescription, id) === findLoadPercent(current, id),
+    );
     if (missingIds.length === 0) continue;
     const sessionSets = (await loadSessionSets(reader, sessionId)).filter(isPerformedSet);
     for (const exerciseId of missingIds) {
@@ -72,12 +82,12 @@ async function loadPreviousSets(
   { log, prescription }: PlanSession,
 ): Promise<Map<string, LoggedSet[]>> {
   const exerciseIds = listExerciseIds(prescription);
-  const lastSets = await loadLastSets(reader, log ? logs.slice(0, logs.indexOf(log)) : logs, exerciseIds);
+  const lastSets = await loadLastSets(reader, log ? logs.slice(0, logs.indexOf(log)) : logs, prescription, exerciseIds);
   const missingIds = exerciseIds.filter((id) => !lastSets.has(id));
   if (missingIds.length === 0) return lastSets;
   return new Map([
     ...lastSets,
-    ...(await loadLastSets(reader, await loadPreviousGoalLogs(reader, goal.id), missingIds)),
+    ...(await loadLastSets(reader, await loadPreviousGoalLogs(reader, goal.id), prescription, missingIds)),
   ]);
 }
 

@@ -19,15 +19,17 @@ import { ShareLogButton } from '../ShareLogButton';
 import { CauseCard } from './CauseCard';
 import { ChangesCard } from './ChangesCard';
 import { DetailCard } from './DetailCard';
+import { UndoButton } from './UndoButton';
 
 interface EntryDetail extends LogEntry {
   sessions: PlanSession[];
+  isGoalActive: boolean;
 }
 
 async function loadEntryDetail(context: QueryContext, adjustmentId: string): Promise<EntryDetail | null> {
   const entry = await loadLogEntry(context, adjustmentId);
   const plan = entry && (await loadPlan(context, entry.adjustment.goalId));
-  return plan && { ...entry, sessions: plan.sessions };
+  return plan && { ...entry, sessions: plan.sessions, isGoalActive: plan.goal.status === 'active' };
 }
 
 function EvidenceCard({ topic }: { topic: EvidenceTopic }): ReactElement {
@@ -63,12 +65,13 @@ function RevisionsCard({ revisions }: { revisions: readonly Adjustment[] }): Rea
   );
 }
 
-function EntryView({ adjustment, earlierRevisions, sessions }: EntryDetail): ReactElement {
+function EntryView({ adjustment, earlierRevisions, sessions, isGoalActive }: EntryDetail): ReactElement {
   const { title, explanation } = describeAdjustment(adjustment, useFormat());
   return (
     <>
       <PageTitle title={title} subtitle={explanation} />
       <CauseCard adjustment={adjustment} sessions={sessions} />
+      {isGoalActive && <UndoButton adjustment={adjustment} />}
       <ChangesCard adjustment={adjustment} sessions={sessions} />
       <EvidenceCard topic={adjustment.evidenceRef} />
       {earlierRevisions.length > 0 && <RevisionsCard revisions={earlierRevisions} />}

@@ -1,7 +1,14 @@
 import { getExercise } from '@/catalog/exercises';
 import { toQueryContext } from '@/database';
 import { copyRows, createSecondPhone } from '@/testing/copyRows';
-import { createFixedPlan, findSession, listEntries, performNext } from '@/testing/fixedPlan';
+import {
+  createFixedPlan,
+  createSlot,
+  findSession,
+  LIFTING_SESSION,
+  listEntries,
+  performNext,
+} from '@/testing/fixedPlan';
 import { createTestPlan, DEFAULT_GOAL, requirePlan } from '@/testing/trainingDriver';
 import {
   discardSession,
@@ -69,6 +76,18 @@ describe('sets', () => {
     const { previousSets } = await loadSession(toQueryContext(context), (await findSession(context, '2027-01-07')).id);
 
     expect(previousSets.get('back_squat').map(({ reps }) => reps)).toEqual([8, 8, 6]);
+  });
+
+  it('passes over a light day for a heavy day’s previous sets', async () => {
+    const lightSession = { ...LIFTING_SESSION, exercises: [createSlot('back_squat', { loadPercent: 80 })] };
+    const context = await createFixedPlan({
+      getContent: (_, weekday) => (weekday === 2 ? lightSession : LIFTING_SESSION),
+    });
+    await performNext(context, 7, 7);
+
+    const { previousSets } = await loadSession(toQueryContext(context), (await findSession(context, '2027-01-07')).id);
+
+    expect(previousSets.get('back_squat')[0].load.value).toBe(60);
   });
 
   it('shows the previous goal’s sets for an exercise that the new goal has not trained yet', async () => {

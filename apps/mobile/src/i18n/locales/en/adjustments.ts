@@ -239,6 +239,18 @@ export const adjustments = {
     },
     noMatch: { title: 'Nothing of this kind', message: 'No entry here matches this filter.', action: 'Show all' },
   },
+  undo: {
+    painReport: {
+      action: 'Delete this report',
+      title: 'Was this report a mistake?',
+      message: 'The exercises that it replaced return to the sessions you haven’t started.',
+    },
+    exerciseSwap: {
+      action: 'Undo this swap',
+      title: 'Go back to the original exercise?',
+      message: 'It returns to the sessions you haven’t started. What you logged stays.',
+    },
+  },
   detail: {
     title: 'Adjustment',
     cause: 'What caused it',

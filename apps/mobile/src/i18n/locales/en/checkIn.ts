@@ -30,6 +30,7 @@ export const checkIn = {
     scale: ['Awful', 'Very poor', 'Poor', 'Restless', 'Okay', 'Okay', 'Good', 'Good', 'Great', 'Excellent'],
   },
   painAreas: 'Where does it hurt?',
+  painAreaHint: 'Choose where it hurts to rest that area for {{dayCount}} days.',
   delete: {
     action: 'Delete check-in',
     title: 'Delete this check-in?',

@@ -59,7 +59,7 @@ export const player = {
     skipLabel: 'Skip the timer',
   },
   alert: {
-    channel: 'Rest timer',
+    channel: 'Session timers',
     delayed: {
       message: 'With the screen off, the end-of-rest alert can arrive late until you allow alarms for Cumbre.',
       action: 'Allow alarms',
@@ -70,6 +70,7 @@ export const player = {
   run: {
     start: 'Start the timer',
     stop: 'Stop the timer',
+    resume: 'Resume the timer',
     elapsed: 'Time',
     of: 'of {{duration}}',
     total: '{{time}} in all',
@@ -83,7 +84,7 @@ export const player = {
   swap: {
     action: 'Swap',
     title: 'Instead of {{name}}',
-    subtitle: 'These work the same muscle with your equipment.',
+    subtitle: 'Closest matches first, all with your equipment.',
     scopeLabel: 'How long the swap lasts',
     scope: { session: 'This session', from_now_on: 'From now on' },
     done: 'Swapped to {{name}}',

@@ -22,6 +22,16 @@ export const today = {
     start: 'Start emergency routine',
     keep: 'Keep the planned session',
   },
+  leftOpen: {
+    finish: 'You started this on {{date}}. Finish it to move on: everything you logged is kept.',
+    discard: 'You opened this on {{date}} and logged nothing. Put it back to see today’s plan.',
+  },
+  missed: {
+    title: 'Missed on {{date}}',
+    message: 'Do it today, or just carry on',
+    severalTitle: '{{sessionCount}} sessions missed',
+    severalMessage: 'Ill or away? Mark those days as a pause to keep your streak.',
+  },
   finished: {
     message: 'Good work. Now eat well and rest.',
   },

@@ -242,6 +242,18 @@ export const adjustments: typeof english = {
     },
     noMatch: { title: 'Nada de este tipo', message: 'Ninguna entrada coincide con este filtro.', action: 'Ver todo' },
   },
+  undo: {
+    painReport: {
+      action: 'Eliminar este aviso',
+      title: '¿Indicaste este dolor por error?',
+      message: 'Los ejercicios sustituidos vuelven a las sesiones que no has empezado.',
+    },
+    exerciseSwap: {
+      action: 'Deshacer este cambio',
+      title: '¿Volver al ejercicio original?',
+      message: 'Vuelve a las sesiones que no has empezado. Lo que registraste se conserva.',
+    },
+  },
   detail: {
     title: 'Ajuste',
     cause: 'Qué lo causó',

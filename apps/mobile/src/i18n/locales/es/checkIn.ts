@@ -43,6 +43,7 @@ export const checkIn: typeof english = {
     scale: ['Pésimo', 'Muy malo', 'Malo', 'Inquieto', 'Normal', 'Normal', 'Bueno', 'Bueno', 'Muy bueno', 'Excelente'],
   },
   painAreas: '¿Dónde te duele?',
+  painAreaHint: 'Elige dónde te duele para que esa zona descanse {{dayCount}} días.',
   delete: {
     action: 'Eliminar valoración',
     title: '¿Eliminar esta valoración?',

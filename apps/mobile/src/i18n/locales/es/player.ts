@@ -61,7 +61,7 @@ export const player: typeof english = {
     skipLabel: 'Saltar el temporizador',
   },
   alert: {
-    channel: 'Temporizador de descanso',
+    channel: 'Temporizadores de la sesión',
     delayed: {
       message:
         'Con la pantalla apagada, el aviso de fin del descanso puede llegar tarde hasta que permitas las alarmas de Cumbre.',
@@ -73,6 +73,7 @@ export const player: typeof english = {
   run: {
     start: 'Iniciar cronómetro',
     stop: 'Parar cronómetro',
+    resume: 'Reanudar cronómetro',
     elapsed: 'Tiempo',
     of: 'de {{duration}}',
     total: '{{time}} en total',
@@ -91,7 +92,7 @@ export const player: typeof english = {
   swap: {
     action: 'Cambiar',
     title: 'En lugar de {{name}}',
-    subtitle: 'Trabajan el mismo músculo con tu material.',
+    subtitle: 'Primero los más parecidos, todos con tu material.',
     scopeLabel: 'Duración del cambio',
     scope: { session: 'Esta sesión', from_now_on: 'Desde ahora' },
     done: 'Cambiado por {{name}}',

@@ -24,6 +24,16 @@ export const today: typeof english = {
     start: 'Empezar rutina de emergencia',
     keep: 'Mantener la sesión prevista',
   },
+  leftOpen: {
+    finish: 'La empezaste el {{date}}. Termínala para seguir: se guarda todo lo que registraste.',
+    discard: 'La abriste el {{date}} y no registraste nada. Devuélvela al plan para ver lo de hoy.',
+  },
+  missed: {
+    title: 'Sin hacer: {{date}}',
+    message: 'Hazla hoy o sigue con tu plan',
+    severalTitle: '{{sessionCount}} sesiones sin hacer',
+    severalMessage: '¿Enfermedad o viaje? Marca esos días como pausa y conserva tu racha.',
+  },
   finished: {
     message: 'Buen trabajo. Ahora, come bien y descansa.',
   },
