@@ -1,8 +1,8 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps } from 'react-native';
+import { AccessibilityInfo, TextInput, type TextInputProps } from 'react-native';
 import { createStyles, fonts, radius, spacing, useTheme } from '@/theme';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
@@ -45,6 +45,11 @@ function InputBox({ hasError, leading, trailing, style, onFocus, onBlur, ...prop
 }
 
 export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  // role="alert" is not announced on iOS or Android.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <Text role="alert" variant="caption" color="health">
