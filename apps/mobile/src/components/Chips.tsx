@@ -6,7 +6,7 @@ import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Option<Value> {
+interface Option<Value> {
   value: Value;
   label: string;
 }

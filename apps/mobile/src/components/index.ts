@@ -1,7 +1,7 @@
 export { BrandMark } from './BrandMark';
 export { Button, IconButton, LinkButton } from './Button';
 export { Card, DividedList, ListCard } from './Card';
-export { ChipGroup, FilterChips, type Option } from './Chips';
+export { ChipGroup, FilterChips } from './Chips';
 export { DatePicker, MonthCalendar } from './DatePicker';
 export { playSelectionHaptic, playSuccessHaptic } from './haptics';
 export { LargeHeader, navigateBack, NavigationHeader, PageTitle, SectionHeader } from './Headers';

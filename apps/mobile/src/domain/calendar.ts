@@ -2,6 +2,7 @@
 export type CalendarDate = string;
 
 export const DAYS_PER_WEEK = 7;
+export const MILLISECONDS_PER_MINUTE = 60_000;
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 // Day arithmetic runs in UTC, where every day has 24 hours.

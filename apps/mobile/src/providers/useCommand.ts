@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { CommandContext } from '@/database';
 import { showToast } from '@/store/toastStore';
 import { useCommandContext } from './DatabaseProvider';
+import { useErrorReporter } from './useErrorReporter';
 
 export const DOUBLE_TAP_MILLISECONDS = 500;
 
@@ -19,6 +20,7 @@ export function useCommand<Result, Input = void>(
 ): Command<Input, Result> {
   const { t } = useTranslation();
   const context = useCommandContext();
+  const reportError = useErrorReporter();
   const lastRunRef = useRef<{ input: Input; ignoreUntil: number } | null>(null);
   const mutation = useMutation({ mutationFn: (input: Input) => command(context, input) });
 
@@ -34,7 +36,7 @@ export function useCommand<Result, Input = void>(
       },
       (error: unknown) => {
         currentRun.ignoreUntil = 0;
-        console.warn(`command ${command.name} failed`, error);
+        reportError(error);
         showToast({ message: t('saveError'), isError: true });
       },
     );

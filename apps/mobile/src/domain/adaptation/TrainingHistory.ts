@@ -24,7 +24,7 @@ export type SourceRecord<Type extends SourceType> = NonNullable<SyncEntities[Typ
 /** One goal's records by entity type, tombstones included. An absent type has no rows. */
 export type TrainingRecords = { readonly [Type in SourceType]?: readonly SourceRecord<Type>[] };
 
-export function isPerformedSet(set: LoggedSet): boolean {
+export function isPerformedSet(set: Pick<LoggedSet, 'isWarmUp' | 'isSkipped'>): boolean {
   return !set.isWarmUp && !set.isSkipped;
 }
 

@@ -1,7 +1,6 @@
-import { toCalendarDate, type CalendarDate } from '../calendar';
+import { MILLISECONDS_PER_MINUTE, toCalendarDate, type CalendarDate } from '../calendar';
 import { groupBy, sumBy } from '../collections';
 
-const MILLISECONDS_PER_MINUTE = 60_000;
 /** Sleep that resumes within this time belongs to the same night. */
 const MAX_INTERRUPTION_MINUTES = 180;
 

@@ -1,7 +1,7 @@
 import type { Weight } from '@/api/schema.gen';
 
 import { clamp } from '../collections';
-import type { WeightUnit } from '../units';
+import { toGrams, type WeightUnit } from '../units';
 
 /** The largest load that the input field accepts, and so the largest suggestion. */
 export const MAX_LOAD: Readonly<Record<WeightUnit, number>> = { kg: 500, lb: 1100 };
@@ -15,6 +15,12 @@ export const EPLEY_DIVISOR = 30;
 export function scaleLoad(load: Weight, numerator: number, denominator: number, step: number): Weight {
   const stepCount = Math.round((Math.round(load.value * 1000) * numerator) / (Math.round(step * 1000) * denominator));
   return { value: clamp(stepCount * step, step, MAX_LOAD[load.unit]), unit: load.unit };
+}
+
+/** Returns Epley's estimate of the one-rep maximum. A single rep is its own maximum. */
+export function estimateOneRepMaxKilograms(load: Weight, reps: number): number {
+  // Dividing last keeps equal estimates exactly equal.
+  return (toGrams(load) * (EPLEY_DIVISOR + (reps === 1 ? 0 : reps))) / (EPLEY_DIVISOR * 1000);
 }
 
 /** Converts a load for `fromReps` into the equivalent load for `toReps` by Epley's formula. */

@@ -1,7 +1,8 @@
 import type { LoggedSet } from '@/api/schema.gen';
+import { isPerformedSet } from '../adaptation/TrainingHistory';
 import { addDays, DAYS_PER_WEEK, getWeekStart, type CalendarDate } from '../calendar';
 import { groupBy, sortBy, sumBy } from '../collections';
-import { EPLEY_DIVISOR } from '../plan/loadArithmetic';
+import { estimateOneRepMaxKilograms } from '../plan/loadArithmetic';
 import { RUNNING_ID } from '../plan/running/runBlocks';
 import { toKilograms } from '../units';
 
@@ -24,29 +25,26 @@ export interface OneRepMaxSeries {
   points: DatedValue[];
 }
 
-export function isWorkingSet({ isWarmUp, isSkipped }: StatisticsSet): boolean {
-  return !isWarmUp && !isSkipped;
-}
-
 export function sumLiftedKilograms(sets: readonly StatisticsSet[]): number {
-  return sumBy(sets.filter(isWorkingSet), ({ load, reps = 0 }) => (load ? toKilograms(load) * reps : 0));
+  return sumBy(sets.filter(isPerformedSet), ({ load, reps = 0 }) => (load ? toKilograms(load) * reps : 0));
 }
 
 export function sumRunMeters(sets: readonly StatisticsSet[]): number {
-  return sumBy(sets.filter(isWorkingSet), ({ exerciseId, distanceMeters = 0 }) =>
+  return sumBy(sets.filter(isPerformedSet), ({ exerciseId, distanceMeters = 0 }) =>
     exerciseId === RUNNING_ID ? distanceMeters : 0,
   );
 }
 
+/** Returns 0 for a set that gives no reliable estimate. */
 function estimateOneRepMax({ load, reps = 0 }: StatisticsSet): number {
   if (!load || reps < 1 || reps > MAX_ESTIMATE_REP_COUNT) return 0;
-  return toKilograms(load) * (reps === 1 ? 1 : 1 + reps / EPLEY_DIVISOR);
+  return estimateOneRepMaxKilograms(load, reps);
 }
 
 /** Returns one series per loaded exercise, the most often performed first. */
 export function listOneRepMaxSeries(sets: readonly StatisticsSet[]): OneRepMaxSeries[] {
   const estimates = sets
-    .filter(isWorkingSet)
+    .filter(isPerformedSet)
     .map((set) => ({ exerciseId: set.exerciseId, date: set.date, value: estimateOneRepMax(set) }))
     .filter(({ value }) => value > 0);
   const seriesList = [...groupBy(estimates, ({ exerciseId }) => exerciseId)].map(([exerciseId, exerciseEstimates]) => {

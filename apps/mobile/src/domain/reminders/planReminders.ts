@@ -4,6 +4,7 @@ import {
   DAYS_PER_WEEK,
   getWeekday,
   listDates,
+  MILLISECONDS_PER_MINUTE,
   toCalendarDate,
   toLocalInstant,
   type CalendarDate,
@@ -13,7 +14,6 @@ import {
 const HORIZON_DAY_COUNT = 28;
 export const CHECK_IN_DELAY_MINUTES = 60;
 export const WEEKLY_REVIEW_HOUR = 9;
-const MILLISECONDS_PER_MINUTE = 60_000;
 const MONDAY = 1;
 
 export interface ReminderSettings {

@@ -6,6 +6,10 @@ it('ranks more reps at a lighter load above a heavy single by the estimate', () 
   expect(findBestSet([lift(100, 1), lift(90, 8)])).toEqual(lift(90, 8));
 });
 
+it('ranks a single by its own load, as the one-rep maximum chart does', () => {
+  expect(findBestSet([lift(100, 1), lift(95, 2)])).toEqual(lift(95, 2));
+});
+
 it('compares pounds with kilograms', () => {
   expect(findHeaviestSet([lift(200, 5, 'lb'), lift(100, 5)])).toEqual(lift(100, 5));
 });

@@ -1,10 +1,11 @@
 import type { LoggedSet } from '@/api/schema.gen';
-import { EPLEY_DIVISOR } from '../plan/loadArithmetic';
+import { estimateOneRepMaxKilograms } from '../plan/loadArithmetic';
 import { toGrams } from '../units';
 
 /** Ranks the sets of one exercise: by Epley's estimate when loaded, and otherwise by reps, distance or time. */
 function calculateScore({ load, reps, distanceMeters, durationSeconds }: LoggedSet): number {
-  if (load && reps) return toGrams(load) * (EPLEY_DIVISOR + reps);
+  // In grams, so that a loaded set outranks the rep count of an unloaded one.
+  if (load && reps) return estimateOneRepMaxKilograms(load, reps) * 1000;
   return reps ?? distanceMeters ?? durationSeconds ?? 0;
 }
 

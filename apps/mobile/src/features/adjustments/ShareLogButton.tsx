@@ -4,8 +4,7 @@ import type { Adjustment } from '@/api/schema.gen';
 import { IconButton } from '@/components';
 import { joinDetails } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
-import { useServices } from '@/services/services';
-import { showToast } from '@/store/toastStore';
+import { useShareText } from '@/providers/useShareText';
 import { formatLogText } from './logText';
 
 interface ShareLogButtonProps {
@@ -16,12 +15,10 @@ interface ShareLogButtonProps {
 export function ShareLogButton({ adjustments, subtitle }: ShareLogButtonProps): ReactElement {
   const { t } = useTranslation(['adjustments', 'common']);
   const format = useFormat();
-  const { textSharing } = useServices();
+  const shareText = useShareText(t('log.shareError'));
 
   function shareLog(): void {
-    textSharing
-      .shareText(formatLogText(joinDetails(t('log.shareHeading'), subtitle), adjustments, format))
-      .catch(() => showToast({ message: t('log.shareError'), isError: true }));
+    shareText(formatLogText(joinDetails(t('log.shareHeading'), subtitle), adjustments, format));
   }
 
   return <IconButton icon="share-outline" label={t('common:share')} onPress={shareLog} />;

@@ -5,6 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 import type { CoachLink, CoachMessage } from '@/api/schema.gen';
 import { Button, Column, Divider, Icon, Row, Text, Touchable, type IconName } from '@/components';
 import { openAdjustment } from '@/features/adjustments/AdjustmentRow';
+import { openExercise } from '@/features/library/openExercise';
 import { useCommand } from '@/providers/useCommand';
 import { createStyles, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '@/theme';
 import { retryQuestion } from './commands';
@@ -14,10 +15,7 @@ const FAILURE_CODES = ['timeout', 'rate_limited', 'unreachable'] as const;
 
 const LINK_TYPES: Record<CoachLink['type'], { icon: IconName; open: (id: string) => void }> = {
   adjustment: { icon: 'time-outline', open: openAdjustment },
-  exercise: {
-    icon: 'barbell-outline',
-    open: (exerciseId) => router.push({ pathname: '/exercises/[exerciseId]', params: { exerciseId } }),
-  },
+  exercise: { icon: 'barbell-outline', open: openExercise },
   evidence: { icon: 'book-outline', open: (topic) => router.push({ pathname: '/evidence', params: { topic } }) },
 };
 

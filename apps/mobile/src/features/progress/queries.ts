@@ -1,12 +1,12 @@
 import type { BodyWeight, CheckIn, LoggedSet, SessionLog } from '@/api/schema.gen';
 import { EXERCISE_CATALOG } from '@/catalog/exercises';
 import type { QueryContext, RecordReader } from '@/database';
+import { isPerformedSet } from '@/domain/adaptation/TrainingHistory';
 import { addDays } from '@/domain/calendar';
 import { groupBy, sortBy } from '@/domain/collections';
 import { calculateLevel, type LevelProgress } from '@/domain/progress/level';
 import {
   calculateWeeklyTotals,
-  isWorkingSet,
   listOneRepMaxSeries,
   sumLiftedKilograms,
   sumRunMeters,
@@ -44,7 +44,7 @@ export async function loadLevel({ reader }: QueryContext): Promise<LevelProgress
 }
 
 function countStrengthSets(sets: readonly StatisticsSet[]): number {
-  return sets.filter((set) => isWorkingSet(set) && EXERCISE_CATALOG.get(set.exerciseId)?.measure !== 'cardio').length;
+  return sets.filter((set) => isPerformedSet(set) && EXERCISE_CATALOG.get(set.exerciseId)?.measure !== 'cardio').length;
 }
 
 export async function loadProgressCharts({ reader, today }: QueryContext): Promise<ProgressCharts> {
@@ -68,6 +68,6 @@ export async function loadHistory({ reader }: QueryContext): Promise<HistoryItem
   return logs.map((log) => ({
     log,
     checkIn: checkIns.get(log.sessionId) ?? null,
-    sets: setsBySession.get(log.sessionId)?.filter(isWorkingSet) ?? [],
+    sets: setsBySession.get(log.sessionId)?.filter(isPerformedSet) ?? [],
   }));
 }

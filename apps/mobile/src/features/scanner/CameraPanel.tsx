@@ -33,7 +33,7 @@ interface CameraPanelProps {
 
 export function CameraPanel({ isPaused, onBarcode, onTypeBarcode, onCameraError }: CameraPanelProps): ReactElement {
   const { t } = useTranslation('scanner');
-  const { camera } = useServices();
+  const { camera, crashReporter } = useServices();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const [mode, setMode] = useState<ScanMode>('barcode');
@@ -71,7 +71,7 @@ export function CameraPanel({ isPaused, onBarcode, onTypeBarcode, onCameraError 
       const jpegBase64 = await cameraRef.current?.takePhoto();
       if (jpegBase64) queue.run(jpegBase64, (photoId) => router.push(`/scanner/photo/${photoId}`));
     } catch (error) {
-      console.warn('taking a photo failed', error);
+      crashReporter.reportError(error);
       showToast({ message: t('camera.captureError'), isError: true });
     } finally {
       setIsCapturing(false);

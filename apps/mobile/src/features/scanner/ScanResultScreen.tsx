@@ -20,6 +20,7 @@ import { useFormat } from '@/i18n/useFormat';
 import { useCommandContext } from '@/providers/DatabaseProvider';
 import { useApi } from '@/providers/useApi';
 import { useCommand } from '@/providers/useCommand';
+import { useErrorReporter } from '@/providers/useErrorReporter';
 import { useLocalQuery } from '@/providers/useLocalQuery';
 import { useIsOnline } from '@/services/useIsOnline';
 import { showToast } from '@/store/toastStore';
@@ -31,16 +32,16 @@ import { PhotoImage } from './PhotoImage';
 import { loadScanView, type ScanView } from './queries';
 import { assessServing, getFoodName, getServingGrams, type ScannedFood } from './scannedFood';
 import { MAX_GRAMS, ServingCard } from './ServingCard';
-import { reportUnexpectedError } from './useScannerQueues';
 import { VerdictCard } from './VerdictCard';
 
 function useProductRefresh(scanId: string, barcode: string | undefined): void {
   const { database, clock } = useCommandContext();
   const api = useApi();
   const isOnline = useIsOnline();
+  const reportError = useErrorReporter();
   useEffect(() => {
-    if (barcode && isOnline) refreshScan({ database, clock }, api, scanId, barcode).catch(reportUnexpectedError);
-  }, [api, barcode, clock, database, isOnline, scanId]);
+    if (barcode && isOnline) refreshScan({ database, clock }, api, scanId, barcode).catch(reportError);
+  }, [api, barcode, clock, database, isOnline, reportError, scanId]);
 }
 
 /** The pantry asks for the quantity, and for an ingredient that meal plans can take it for. */

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { concatMap, filter, map, merge, timer } from 'rxjs';
-import { ApiError } from '@/api/ApiError';
 import type { Database } from '@/database';
 import { i18n } from '@/i18n/i18n';
 import { useCommandContext } from '@/providers/DatabaseProvider';
 import { useApi } from '@/providers/useApi';
+import { useErrorReporter } from '@/providers/useErrorReporter';
 import { useIsOnline } from '@/services/useIsOnline';
 import { showToast } from '@/store/toastStore';
 import { PHOTO_INDEX_KEY } from './photos';
@@ -15,19 +15,19 @@ const RETRY_INTERVAL_MILLISECONDS = 60_000;
 /** After this long, the user has probably left the photo's screen. */
 const LATE_RESULT_MILLISECONDS = 20_000;
 
-/** A failed request is expected here: its work stays queued. */
-export function reportUnexpectedError(error: unknown): void {
-  if (!(error instanceof ApiError)) console.warn('scanner background work failed', error);
-}
-
 /** Runs `processQueue` now, at each retry interval and when the local value `key` changes, never twice at once. */
-function watchQueue(database: Database, key: string, processQueue: (isRetry: boolean) => Promise<void>): () => void {
+function watchQueue(
+  database: Database,
+  key: string,
+  onError: (error: unknown) => void,
+  processQueue: (isRetry: boolean) => Promise<void>,
+): () => void {
   const changes$ = database.changes$.pipe(filter(({ localKeys }) => localKeys.has(key)));
   const subscription = merge(
     timer(0, RETRY_INTERVAL_MILLISECONDS).pipe(map(() => true)),
     changes$.pipe(map(() => false)),
   )
-    .pipe(concatMap((isRetry) => processQueue(isRetry).catch(reportUnexpectedError)))
+    .pipe(concatMap((isRetry) => processQueue(isRetry).catch(onError)))
     .subscribe();
   return () => subscription.unsubscribe();
 }
@@ -37,13 +37,14 @@ export function useScannerQueues(): void {
   const { database, clock } = useCommandContext();
   const api = useApi();
   const isOnline = useIsOnline();
+  const reportError = useErrorReporter();
 
   useEffect(() => {
     if (!isOnline) return undefined;
     const context = { database, clock };
-    refreshStaleProducts(context, api).catch(reportUnexpectedError);
-    const stopLabels = watchQueue(database, LABEL_QUEUE_KEY, () => uploadQueuedLabels(context, api));
-    const stopPhotos = watchQueue(database, PHOTO_INDEX_KEY, async (isRetry) => {
+    refreshStaleProducts(context, api).catch(reportError);
+    const stopLabels = watchQueue(database, LABEL_QUEUE_KEY, reportError, () => uploadQueuedLabels(context, api));
+    const stopPhotos = watchQueue(database, PHOTO_INDEX_KEY, reportError, async (isRetry) => {
       const photos = await recognizePhotos(context, api, isRetry ? ['queued', 'delayed'] : ['queued']);
       const now = clock.getNow().getTime();
       const count = photos.filter(({ createdAt }) => now - Date.parse(createdAt) > LATE_RESULT_MILLISECONDS).length;
@@ -53,5 +54,5 @@ export function useScannerQueues(): void {
       stopLabels();
       stopPhotos();
     };
-  }, [api, clock, database, isOnline]);
+  }, [api, clock, database, isOnline, reportError]);
 }

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ExerciseSlot, PrescribedExercise } from '@/api/schema.gen';
 import { Column, Icon, ListCard, Row, Text, Touchable } from '@/components';
 import { ExerciseThumbnail } from '@/features/library/ExerciseThumbnail';
+import { openExercise } from '@/features/library/openExercise';
 import { joinDetails, useTrainingText } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
 import { spacing } from '@/theme';
@@ -19,7 +19,7 @@ interface ExerciseRowProps {
 export function ExerciseRow({ exerciseId, detail, change }: ExerciseRowProps): ReactElement {
   const text = useTrainingText();
   return (
-    <Touchable onPress={() => router.push({ pathname: '/exercises/[exerciseId]', params: { exerciseId } })}>
+    <Touchable onPress={() => openExercise(exerciseId)}>
       <Row gap="md" style={{ paddingVertical: spacing.md }}>
         <ExerciseThumbnail exerciseId={exerciseId} size={52} />
         <Column gap="none" isFlexible>

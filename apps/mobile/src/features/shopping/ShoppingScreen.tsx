@@ -23,7 +23,7 @@ import { UnplannedWeek } from '@/features/nutrition/WeekPlanning';
 import { useFormat } from '@/i18n/useFormat';
 import { useCommand } from '@/providers/useCommand';
 import { useLocalQuery } from '@/providers/useLocalQuery';
-import { useServices } from '@/services/services';
+import { useShareText } from '@/providers/useShareText';
 import { useToday } from '@/services/useNow';
 import { showToast } from '@/store/toastStore';
 import { chartColors } from '@/theme';
@@ -148,7 +148,7 @@ function MoveButton({ list }: { list: ShoppingList }): ReactElement {
 export function ShoppingScreen(): ReactElement {
   const { t } = useTranslation('nutrition');
   const format = useFormat();
-  const { textSharing } = useServices();
+  const shareText = useShareText(t('shopping.shareError'));
   const currentWeekStart = getWeekStart(useToday());
   const nextWeekStart = addDays(currentWeekStart, DAYS_PER_WEEK);
   const [selectedWeekStart, setSelectedWeekStart] = useState(useLocalSearchParams<{ weekStart?: string }>().weekStart);
@@ -158,8 +158,7 @@ export function ShoppingScreen(): ReactElement {
   const dateRange = format.dateRange(weekStart, addDays(weekStart, DAYS_PER_WEEK - 1));
 
   function shareList(sharedList: ShoppingList): void {
-    const text = formatShoppingList(sharedList, `${t('shopping.title')}, ${dateRange}`, t, format);
-    textSharing.shareText(text).catch(() => showToast({ message: t('shopping.shareError'), isError: true }));
+    shareText(formatShoppingList(sharedList, `${t('shopping.title')}, ${dateRange}`, t, format));
   }
 
   return (
