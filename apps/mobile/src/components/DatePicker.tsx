@@ -91,10 +91,12 @@ function DayCell({ date }: { date?: DateData }): ReactElement {
 
 interface DatePickerProps extends Pick<MonthCalendarProps, 'minDate' | 'maxDate'> {
   value: CalendarDate | undefined;
+  /** Tints the days of the period that `value` starts or ends. */
+  range?: { startDate: CalendarDate; endDate: CalendarDate };
   onChange: (date: CalendarDate) => void;
 }
 
-export function DatePicker({ value, minDate, maxDate, onChange }: DatePickerProps): ReactElement {
+export function DatePicker({ value, range, minDate, maxDate, onChange }: DatePickerProps): ReactElement {
   const format = useFormat();
   const styles = useStyles();
   return (
@@ -110,7 +112,7 @@ export function DatePicker({ value, minDate, maxDate, onChange }: DatePickerProp
           testID={`date-${date}`}
           disabled={date < minDate || date > maxDate}
           onPress={() => onChange(date)}
-          style={[styles.day, date === value && styles.selectedDay]}
+          style={[styles.day, range && date >= range.startDate && date <= range.endDate && styles.rangeDay, date === value && styles.selectedDay]}
         >
           <Text
             variant={date === value ? 'bodyStrong' : 'body'}
@@ -126,7 +128,7 @@ export function DatePicker({ value, minDate, maxDate, onChange }: DatePickerProp
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, tones }) => ({
   weekdayRow: { height: 28 },
   cell: { width: '100%', height: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   day: {
@@ -137,5 +139,6 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  rangeDay: { backgroundColor: tones.training.tint },
   selectedDay: { backgroundColor: colors.primary },
 }));

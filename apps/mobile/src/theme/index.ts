@@ -1,2 +1,3 @@
 export * from './tokens';
+export { useIsNarrowScreen } from './useIsNarrowScreen';
 export { createStyles, useTheme } from './useTheme';

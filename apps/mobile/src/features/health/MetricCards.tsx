@@ -7,7 +7,7 @@ import { Card, Column, Icon, Row, Text } from '@/components';
 import type { MetricSummary, TrendPoint } from '@/domain/health/metricSummary';
 import { useFormat } from '@/i18n/useFormat';
 import { useToday } from '@/services/useNow';
-import { spacing, useTheme } from '@/theme';
+import { spacing, useIsNarrowScreen, useTheme } from '@/theme';
 import { METRIC_STYLES } from './healthStyles';
 import { useHealthText } from './healthText';
 import { MetricValue } from './MetricValue';
@@ -67,6 +67,7 @@ function MetricCard({ summary, isDetailed }: { summary: MetricSummary; isDetaile
   const format = useFormat();
   const text = useHealthText();
   const today = useToday();
+  const isNarrow = useIsNarrowScreen();
   const { metric, latestSample, trend, status } = summary;
   const { icon, tone } = METRIC_STYLES[metric];
   const hasStatusLabel = status !== 'no_data' && status !== 'no_range';
@@ -77,7 +78,7 @@ function MetricCard({ summary, isDetailed }: { summary: MetricSummary; isDetaile
   return (
     <Card testID={`metric-${metric}`} onPress={() => openMetric(metric)} style={styles.card}>
       <Column gap="sm">
-        <Row gap="xs">
+        <Row gap="xs" style={isNarrow && styles.narrowTitle}>
           <Icon name={icon} size={16} color={tone} />
           <Text variant="label" color={tone} isFlexible>
             {t(`metrics.${metric}.name`)}
@@ -122,6 +123,8 @@ export function MetricCards({
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: '40%', justifyContent: 'space-between', gap: spacing.sm },
+  // Two lines, so that the values of both columns align when one title wraps.
+  narrowTitle: { minHeight: 36 },
   barSlot: { justifyContent: 'flex-end' },
   bar: { minHeight: 3, borderRadius: 5 },
   gap: { alignSelf: 'center', width: 5, height: 5, borderRadius: 3 },

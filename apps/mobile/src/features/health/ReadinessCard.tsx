@@ -1,21 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button, Card, Column, Icon, Meter, ProgressRing, Row, Text, Touchable } from '@/components';
 import type { Readiness } from '@/domain/readiness/readiness';
-import { chartColors, spacing } from '@/theme';
+import { chartColors, spacing, useIsNarrowScreen } from '@/theme';
 import { MorningCheckSheet } from './MorningCheckSheet';
 import { BAND_STYLES } from './healthStyles';
 import { useHealthText } from './healthText';
 import { ReadinessSheet } from './ReadinessSheet';
 
-const NARROW_SCREEN_WIDTH = 360;
 const NARROW_RING = { size: 108, strokeWidth: 9 };
 
 export function ReadinessCard({ readiness }: { readiness: Readiness }): ReactElement {
   const { t } = useTranslation('health');
   const text = useHealthText();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const [openSheet, setOpenSheet] = useState<'details' | 'morningCheck' | null>(null);
   const { score, band, factors, missingInputs } = readiness;
   const closeSheet = (): void => setOpenSheet(null);

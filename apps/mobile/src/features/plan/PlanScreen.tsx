@@ -21,7 +21,7 @@ const READING_LINKS = [
   { key: 'log', icon: 'time', tone: 'effort', path: '/adjustments' },
   { key: 'reviews', icon: 'stats-chart', tone: 'recovery', path: '/reviews' },
   { key: 'library', icon: 'barbell', tone: 'training', path: '/exercises' },
-  { key: 'evidence', icon: 'flask', tone: 'nutrition', path: '/evidence' },
+  { key: 'evidence', icon: 'book', tone: 'nutrition', path: '/evidence' },
 ] as const;
 const CHANGE_LINKS = [
   { key: 'edit', icon: 'create', tone: 'training', path: '/goal/edit' },

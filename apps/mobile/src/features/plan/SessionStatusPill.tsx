@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Pill } from '@/components';
 import type { PlanSession, SessionStatus } from '@/domain/adaptation/planView';
-import { MAX_EFFORT_THRESHOLD } from '@/domain/adaptation/thresholds';
 import type { CalendarDate } from '@/domain/calendar';
 import { useToday } from '@/services/useNow';
 import type { Tone } from '@/theme';
+
+import { EffortPill } from './EffortPill';
 
 const STATUS_TONES: Partial<Record<SessionStatus, Tone>> = {
   in_progress: 'training',
@@ -26,10 +27,7 @@ export function SessionStatusPill({ session }: { session: PlanSession }): ReactE
   const today = useToday();
   const { status, date, checkIn, adjustments } = session;
 
-  if (checkIn) {
-    const tone = checkIn.effort >= MAX_EFFORT_THRESHOLD ? 'effort' : 'nutrition';
-    return <Pill tone={tone} label={t('row.effort', { effort: checkIn.effort })} />;
-  }
+  if (checkIn) return <EffortPill effort={checkIn.effort} />;
   if (status === 'planned' && date === today) return <Pill tone="training" label={t('common:today')} />;
   if (status === 'planned' && adjustments.length > 0) return <Pill tone="effort" label={t('row.adjusted')} />;
   return <Pill tone={STATUS_TONES[status]} label={t(`training:status.${status}`)} />;

@@ -8,7 +8,7 @@ import type { Formatter } from '@/i18n/formatter';
 import { useFormat } from '@/i18n/useFormat';
 import { useCommandContext } from '@/providers/DatabaseProvider';
 import { useServices } from '@/services/services';
-import { chartColors, spacing } from '@/theme';
+import { chartColors, spacing, useIsNarrowScreen } from '@/theme';
 import { awardDueBadges, isDue, type BadgeProgress } from './achievements';
 import { BadgeArtwork } from './BadgeArtwork';
 
@@ -44,7 +44,7 @@ function BadgeTile({ badge, onPress }: { badge: BadgeProgress; onPress: () => vo
   const name = t(`badges.items.${badge.definition.code}.name`);
   return (
     <Touchable aria-label={`${name}. ${useBadgeStatus(badge)}`} onPress={onPress} style={styles.tile}>
-      <BadgeArtwork code={badge.definition.code} size={72} isLocked={!badge.earnedAt} />
+      <BadgeArtwork code={badge.definition.code} size={useIsNarrowScreen() ? 60 : 72} isLocked={!badge.earnedAt} />
       <Text variant="captionStrong" color={badge.earnedAt ? 'primary' : 'secondary'} align="center">
         {name}
       </Text>
@@ -105,7 +105,7 @@ export function BadgeSection({ badges }: { badges: BadgeProgress[] }): ReactElem
         accessory={<Pill tone="recovery" label={t('badges.count', { earned: earnedCount, total: badges.length })} />}
       />
       <Card testID="badges">
-        <Row gap="none" align="flex-start" isWrapping>
+        <Row gap="none" align="flex-start" isWrapping style={styles.grid}>
           {sortBadges(badges)
             .slice(0, isExpanded ? undefined : COLLAPSED_BADGE_COUNT)
             .map((badge) => (
@@ -125,6 +125,7 @@ export function BadgeSection({ badges }: { badges: BadgeProgress[] }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  tile: { width: '33.3%', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm },
+  grid: { rowGap: spacing.xl, marginHorizontal: -spacing.sm, paddingVertical: spacing.sm },
+  tile: { width: '33.3%', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
   tileProgress: { width: 48 },
 });

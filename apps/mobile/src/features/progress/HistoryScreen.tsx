@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import {
   Column,
   EmptyState,
@@ -15,9 +14,9 @@ import {
   SectionHeader,
   useContentPadding,
 } from '@/components';
-import { MAX_EFFORT_THRESHOLD } from '@/domain/adaptation/thresholds';
 import { groupBy } from '@/domain/collections';
 import { DayLabel } from '@/features/plan/DayLabel';
+import { EffortPill } from '@/features/plan/EffortPill';
 import { openSession } from '@/features/plan/navigation';
 import { describePerformedSets } from '@/features/training/describePerformedSets';
 import { useTrainingText } from '@/features/training/trainingText';
@@ -37,13 +36,7 @@ function HistoryRow({ item: { log, checkIn, sets } }: { item: HistoryItem }): Re
       subtitle={describePerformedSets(format, log.prescription, sets)}
       trailing={
         checkIn ? (
-          <View accessible role="img" aria-label={t('history.effort', { effort: checkIn.effort })}>
-            <Pill
-              icon="flame"
-              label={String(checkIn.effort)}
-              tone={checkIn.effort >= MAX_EFFORT_THRESHOLD ? 'effort' : 'neutral'}
-            />
-          </View>
+<EffortPill effort={checkIn.effort} />
         ) : (
           <Pill label={t('history.unrated')} />
         )

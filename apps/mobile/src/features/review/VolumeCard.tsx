@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReviewSession, ReviewSummary, ReviewVolume } from '@/api/schema.gen';
 import { Column, Divider, Meter, Pill, ProgressBar, Row, Text, Touchable } from '@/components';
-import { MAX_EFFORT_THRESHOLD } from '@/domain/adaptation/thresholds';
 import { DetailCard } from '@/features/adjustments/detail/DetailCard';
+import { EffortPill } from '@/features/plan/EffortPill';
 import { joinDetails } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
 import { chartColors, MIN_TOUCH_SIZE } from '@/theme';
@@ -33,10 +33,7 @@ function SessionBar({ session }: { session: ReviewSession }): ReactElement {
               {joinDetails(format.date(date, 'medium'), !isAdded && formatVolumes(performed, planned, format)[measure])}
             </Text>
           </Column>
-          <Pill
-            label={effort ? t('effortValue', { effort }) : t(`training:status.${status}`)}
-            tone={effort && effort >= MAX_EFFORT_THRESHOLD ? 'effort' : 'neutral'}
-          />
+{effort ? <EffortPill effort={effort} /> : <Pill label={t(`training:status.${status}`)} />}
         </Row>
         <ProgressBar fraction={getFraction(performed[measure], planned[measure])} color={chartColors.base} />
       </Column>

@@ -67,7 +67,7 @@ export function SettingsScreen(): ReactElement {
       <SectionHeader title={t('sections.about')} />
       <ListCard>
         <PageRow page="disclaimer" icon="medkit" tone="neutral" />
-        <PageRow page="evidence" path="/evidence" icon="library" tone="neutral" />
+        <PageRow page="evidence" path="/evidence" icon="book" tone="neutral" />
         <PageRow page="credits" icon="ribbon" tone="neutral" />
       </ListCard>
       <Column align="center" gap="sm" style={{ paddingTop: spacing.md }}>

@@ -52,12 +52,14 @@ function CauseTile({ event, tone }: { event: CauseEvent; tone: Tone }): ReactEle
       </Row>
       <Text variant="label">{title}</Text>
       {rating && (
-        <Text variant="captionStrong" color="secondary" style={styles.rating}>
+        <Row gap="none" align="baseline" isWrapping style={styles.rating}>
           <Text variant="metric" color={tone}>
             {rating.value}
-          </Text>{' '}
+          </Text>
+          <Text variant="captionStrong" color="secondary">
           {t(`cause.rating.${rating.name}`)}
-        </Text>
+          </Text>
+        </Row>
       )}
       {note ? <Text variant="caption">{note}</Text> : null}
     </Container>
@@ -120,6 +122,5 @@ export function CauseCard({ adjustment, sessions }: CauseCardProps): ReactElemen
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '45%', padding: spacing.md, gap: 2, borderRadius: radius.control },
-  // The nested number is taller than the caption's own line.
-  rating: { lineHeight: 32 },
+  rating: { columnGap: spacing.xs },
 });

@@ -17,9 +17,7 @@ export const common = {
   save: 'Save',
   share: 'Share',
   today: 'Today',
-  tomorrow: 'Tomorrow',
   undo: 'Undo',
-  yesterday: 'Yesterday',
   offline: 'Offline. Your changes are saved on this phone.',
   saveError: 'That wasn’t saved. Check that your phone has free space, and try again.',
   loadError: {

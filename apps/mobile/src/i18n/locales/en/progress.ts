@@ -47,7 +47,6 @@ export const progress = {
   },
   history: {
     title: 'Session history',
-    effort: 'Effort {{effort}}',
     unrated: 'No check-in',
     empty: {
       title: 'No sessions yet',

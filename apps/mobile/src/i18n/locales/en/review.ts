@@ -25,7 +25,6 @@ export const review = {
   measure: { setCount: 'Strength', minutes: 'Running and cardio' },
   lifted: '{{weight}} lifted',
   ran: '{{distance}} run',
-  effortValue: 'Effort {{effort}}',
   ratings_one: 'Your check-in',
   ratings_other: 'Average of {{count}} check-ins',
   rating: { effort: 'Effort', pain: 'Pain (1 is none)', energy: 'Energy', sleep: 'Sleep quality' },

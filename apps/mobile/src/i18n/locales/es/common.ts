@@ -19,9 +19,7 @@ export const common: typeof english = {
   save: 'Guardar',
   share: 'Compartir',
   today: 'Hoy',
-  tomorrow: 'Mañana',
   undo: 'Deshacer',
-  yesterday: 'Ayer',
   offline: 'Sin conexión. Tus cambios se guardan en este teléfono.',
   saveError: 'No se ha guardado. Comprueba que queda espacio en el teléfono y vuelve a intentarlo.',
   loadError: {

@@ -50,7 +50,6 @@ export const progress: typeof english = {
   },
   history: {
     title: 'Historial de sesiones',
-    effort: 'Esfuerzo {{effort}}',
     unrated: 'Sin valorar',
     empty: {
       title: 'Aún no hay sesiones',

@@ -32,7 +32,6 @@ export const review: typeof english = {
   measure: { setCount: 'Fuerza', minutes: 'Carrera y cardio' },
   lifted: '{{weight}} levantados',
   ran: '{{distance}} corriendo',
-  effortValue: 'Esfuerzo {{effort}}',
   ratings_one: 'Tu check-in',
   ratings_other: 'Media de {{count}} check-ins',
   rating: { effort: 'Esfuerzo', pain: 'Dolor (1 es nada)', energy: 'Energía', sleep: 'Calidad del sueño' },
