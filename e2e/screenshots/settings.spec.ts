@@ -12,6 +12,11 @@ test('settings', async ({ phone }) => {
     await phone.capture(`settings-${page}`);
   }
 
+  await phone.navigate('/unknown');
+  await phone.capture('not-found');
+  await phone.tap(phone.t('notFound.action'));
+
+  await phone.navigate('/settings/reminders');
   await phone.setState({ notificationPermission: 'denied' });
   await phone.page.getByRole('switch', { name: phone.t('reminders:session.setting') }).click();
   await phone.capture('settings-reminders-denied');

@@ -112,7 +112,11 @@ export function DatePicker({ value, range, minDate, maxDate, onChange }: DatePic
           testID={`date-${date}`}
           disabled={date < minDate || date > maxDate}
           onPress={() => onChange(date)}
-          style={[styles.day, range && date >= range.startDate && date <= range.endDate && styles.rangeDay, date === value && styles.selectedDay]}
+          style={[
+            styles.day,
+            range && date >= range.startDate && date <= range.endDate && styles.rangeDay,
+            date === value && styles.selectedDay,
+          ]}
         >
           <Text
             variant={date === value ? 'bodyStrong' : 'body'}

@@ -150,7 +150,7 @@ func answerAllergies(asked question, r *reply) {
 			r.write("No tienes alergias guardadas.")
 		}
 	}
-	r.write("Tus comidas y el escáner solo tienen en cuenta lo que figura en Ajustes, así que añade allí lo que " +
+	r.write("Tus comidas y el escáner solo tienen en cuenta lo que figura en Configuración, así que añade allí lo que " +
 		"falte: decírmelo aquí no lo guarda. Aun así, lee siempre las etiquetas.")
 }
 

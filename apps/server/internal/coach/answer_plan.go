@@ -194,6 +194,6 @@ func answerStreak(asked question, r *reply) {
 	if current := asked.plan.Progress; current != nil {
 		r.writef("Estás en el nivel %d, con %d XP y una racha de %d.", current.Level, current.XP, current.Streak)
 	}
-	r.write("Sumas XP con cada sesión y cada check-in. La racha solo se rompe si dejas pasar un día de entrenamiento: " +
+	r.write("Sumas XP con cada sesión y cada valoración. La racha solo se rompe si dejas pasar un día de entrenamiento: " +
 		"los descansos, las pausas y la rutina de emergencia la mantienen. Tus insignias están en Progreso.")
 }

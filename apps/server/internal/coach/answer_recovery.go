@@ -28,10 +28,10 @@ func answerPainReport(asked question, r *reply) {
 	if writeRestrictions(asked, r) {
 		r.write("Si te sigue doliendo, regístralo de nuevo desde Hoy y la protección se alargará.")
 	} else {
-		r.write("Registra el dolor desde Hoy o en el check-in: si es más que una molestia leve, el plan cambiará " +
+		r.write("Registra el dolor desde Hoy o al valorar la sesión: si es más que una molestia leve, el plan cambiará " +
 			"durante unos días los ejercicios que cargan esa zona.")
 	}
-	r.write("Si es fuerte, va a más o se repite, pide una valoración profesional.")
+	r.write("Si es fuerte, va a más o se repite, consulta a un profesional.")
 	if asked.area == "" {
 		r.write("Y si es en el pecho, o viene con mareo o falta de aire, para y llama a emergencias.")
 	}
@@ -75,7 +75,7 @@ func answerReadiness(asked question, r *reply) {
 	current := asked.plan.Readiness
 	if current == nil {
 		r.write("Hoy no tengo tu puntuación de preparación. Sale de tu sueño, tu VFC, tu pulso en reposo y tu energía: " +
-			"conecta tus datos de salud o haz el chequeo de la mañana en Hoy.")
+			"conecta tus datos de salud o haz el chequeo matinal en Hoy.")
 		return
 	}
 	r.writef("Tu preparación de hoy es %d. %s", current.Score, readinessAdvice[current.Band])
@@ -118,7 +118,7 @@ func answerMetric(asked question, r *reply) {
 	r.write(description.meaning)
 	found := findFirst(asked.plan.Metrics, func(candidate metric) bool { return candidate.Metric == asked.metric })
 	if found == nil {
-		r.write("No tengo ninguna medición tuya; revisa el acceso a tus datos de salud en Ajustes.")
+		r.write("No tengo ninguna medición tuya; revisa el acceso a tus datos de salud en Configuración.")
 		return
 	}
 	r.writef("Tu último dato es %s.", found.Value)

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import type { Macros } from '@/api/schema.gen';
 import { Column, Meter, ProgressRing, Row, Text } from '@/components';
 import { useFormat } from '@/i18n/useFormat';
-import { chartColors } from '@/theme';
+import { chartColors, useIsNarrowScreen } from '@/theme';
 import { NUTRIENT_COLORS, NUTRIENT_KEYS } from './appearance';
 
-const NARROW_SCREEN_WIDTH = 360;
 /** Leaves each meter the width for its label and value on one line. */
 const NARROW_RING = { size: 98, strokeWidth: 9 };
 
@@ -16,7 +14,7 @@ export function DayProgress({ eaten, target }: { eaten: Macros; target: Macros }
   const { t } = useTranslation('nutrition');
   const format = useFormat();
   const remainingKcal = Math.round(target.kcal - eaten.kcal);
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   return (
     <Row gap={isNarrow ? 'md' : 'lg'}>
       <ProgressRing

@@ -34,13 +34,7 @@ function HistoryRow({ item: { log, checkIn, sets } }: { item: HistoryItem }): Re
       leading={<DayLabel date={log.date} />}
       title={text.sessionTitle(log.prescription)}
       subtitle={describePerformedSets(format, log.prescription, sets)}
-      trailing={
-        checkIn ? (
-<EffortPill effort={checkIn.effort} />
-        ) : (
-          <Pill label={t('history.unrated')} />
-        )
-      }
+      trailing={checkIn ? <EffortPill effort={checkIn.effort} /> : <Pill label={t('history.unrated')} />}
       onPress={() => openSession(log.sessionId)}
     />
   );

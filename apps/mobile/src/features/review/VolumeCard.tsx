@@ -33,7 +33,7 @@ function SessionBar({ session }: { session: ReviewSession }): ReactElement {
               {joinDetails(format.date(date, 'medium'), !isAdded && formatVolumes(performed, planned, format)[measure])}
             </Text>
           </Column>
-{effort ? <EffortPill effort={effort} /> : <Pill label={t(`training:status.${status}`)} />}
+          {effort ? <EffortPill effort={effort} /> : <Pill label={t(`training:status.${status}`)} />}
         </Row>
         <ProgressBar fraction={getFraction(performed[measure], planned[measure])} color={chartColors.base} />
       </Column>

@@ -57,7 +57,7 @@ function CauseTile({ event, tone }: { event: CauseEvent; tone: Tone }): ReactEle
             {rating.value}
           </Text>
           <Text variant="captionStrong" color="secondary">
-          {t(`cause.rating.${rating.name}`)}
+            {t(`cause.rating.${rating.name}`)}
           </Text>
         </Row>
       )}

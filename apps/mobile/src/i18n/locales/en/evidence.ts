@@ -57,7 +57,7 @@ export const evidence = {
     readiness: {
       title: 'Daily readiness',
       rule: 'Sleep, HRV, resting pulse and energy make a score out of 100. From {{lowReadiness}} to {{reducedReadiness}} the session is {{readinessCutPercent}}% lighter, and below {{lowReadiness}} a short routine replaces it.',
-      research: 'Short sleep lowers performance, and small trials favor easing off on days of low HRV.',
+      research: 'Short sleep lowers performance, and small trials favour easing off on days of low HRV.',
       limits: 'Pooled results for HRV are not conclusive. The weights, the bands and the cut are our own choice.',
     },
     minimal_dose: {

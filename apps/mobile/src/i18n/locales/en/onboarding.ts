@@ -7,7 +7,7 @@ export const onboarding = {
     date: { title: 'When is the big day?', subtitle: 'Choose a date 4 to 52 weeks from now.' },
     schedule: { title: 'When can you train?', subtitle: 'Pick days that you can keep on a busy week.' },
     body: { title: 'A little about you', subtitle: 'This sets your first loads and how much to eat.' },
-    training: { title: 'How do you train today?', subtitle: 'We only use equipment that you have.' },
+    training: { title: 'How do you train now?', subtitle: 'We only use equipment that you have.' },
     food: { title: 'How do you eat?', subtitle: 'Meals and food scans follow these answers.' },
     preview: { title: 'Here is your plan', subtitle: 'It adapts as you train, and explains every change.' },
   },
@@ -107,7 +107,7 @@ export const onboarding = {
     title: 'Before you start',
     message:
       'Cumbre is not a medical device and does not diagnose or treat anything. If you have a health condition, or pain that is strong or keeps coming back, see a doctor or physiotherapist. Stop if you feel chest pain, dizziness or unusual shortness of breath.',
-    consent: 'By starting, you confirm that you have read the health notice.',
+    consent: 'By starting, you confirm that you have read the health disclaimer.',
   },
   hasErrors: 'Some answers above need another look.',
 };

@@ -45,7 +45,7 @@ export const plan = {
     library: 'Exercise library',
     log: 'Full adjustment log',
     reviews: 'Weekly reviews',
-    evidence: 'The evidence',
+    evidence: 'Evidence',
     pause: 'Pause for illness or travel',
     pain: 'Report pain',
     edit: 'Edit goal, days or equipment',

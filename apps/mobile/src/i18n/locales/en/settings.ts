@@ -94,7 +94,7 @@ export const settings = {
       },
       photos: {
         title: 'Photos and products',
-        body: 'A dish photo goes to Cumbre’s server to be recognized and is deleted after about a day. Product labels that you enter are shared with other users, without your name.',
+        body: 'A dish photo goes to Cumbre’s server to be recognised and is deleted after about a day. Product labels that you enter are shared with other users, without your name.',
       },
       crashes: {
         title: 'Crash reports',

@@ -10,7 +10,7 @@ export const account: typeof english = {
       message: 'Están guardados en este teléfono y van de camino a tu cuenta.',
     },
     offline: {
-      label: 'Sin conexión, guardado aquí',
+      label: 'Guardado en este teléfono',
       message: 'Sigue como siempre. Tus cambios se sincronizarán cuando vuelvas a conectarte.',
     },
     failed: {

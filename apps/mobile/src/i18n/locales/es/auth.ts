@@ -3,7 +3,7 @@ import type { auth as english } from '../en/auth';
 export const auth: typeof english = {
   tagline: 'Elige el día que importa. Planificamos hacia atrás desde ahí.',
   benefits: {
-    plan: 'Entrenos y comidas para tu fecha objetivo',
+    plan: 'Entrenamiento y comidas para tu objetivo',
     adapts: 'Se adapta a cómo estás, incluso sin conexión',
     explains: 'Explica cada cambio que hace',
   },

@@ -16,7 +16,7 @@ export const evidence: typeof english = {
   allTopics: 'Ver toda la evidencia',
   openError: 'No se pudo abrir el enlace.',
   method:
-    'Las valoraciones son nuestras y se basan sobre todo en el resumen de cada artículo. Cumbre no es un producto sanitario y no diagnostica.',
+    'Las calificaciones son nuestras y se basan sobre todo en el resumen de cada artículo. Cumbre no es un producto sanitario y no diagnostica.',
   topic: {
     periodization: {
       title: 'Entrenar por fases',

@@ -24,7 +24,7 @@ export const goal: typeof english = {
     averagePace: 'Ritmo medio',
     predictionNote: 'Es una estimación a partir de tu marca reciente. El calor, las cuestas y el viento la empeoran.',
     opening: { title: 'Primer cuarto', message: 'Más despacio de lo que te pide el cuerpo. Deja que te adelanten.' },
-    middle: { title: 'Mitad central', message: 'Mantén el ritmo que has practicado.' },
+    middle: { title: 'Tramo central', message: 'Mantén el ritmo que has practicado.' },
     finish: { title: 'Último cuarto', message: 'Aguanta y acelera si te quedan fuerzas.' },
     shortRaceAdvice:
       'Desayuna lo de siempre dos o tres horas antes y trota diez minutos para calentar. No pruebes nada nuevo hoy.',

@@ -52,7 +52,7 @@ export const health: typeof english = {
     evidenceLink: 'Ver la evidencia',
     empty: {
       title: '¿Cómo estás hoy?',
-      message: 'Con dos valoraciones rápidas tendrás tu nivel de preparación.',
+      message: 'Con dos respuestas rápidas tendrás tu nivel de preparación.',
     },
   },
   morningCheck: {
@@ -146,7 +146,7 @@ export const health: typeof english = {
     hrv: {
       name: 'VFC',
       about:
-        'La variabilidad de la frecuencia cardiaca mide cuánto cambia el tiempo entre tus latidos. Más alta de lo habitual sugiere buena recuperación; más baja, fatiga. Varía mucho entre personas, así que compárala con tu propia media.',
+        'La variabilidad de la frecuencia cardíaca mide cuánto cambia el tiempo entre tus latidos. Más alta de lo habitual sugiere buena recuperación; más baja, fatiga. Varía mucho entre personas, así que compárala con tu propia media.',
       source:
         'Las cifras por edad proceden de electrocardiogramas de cinco minutos (Voss 2015), no de relojes, así que manda tu propia media.',
       below:
@@ -168,7 +168,7 @@ export const health: typeof english = {
     distance_m: {
       name: 'Distancia',
       about:
-        'Cuánto te has desplazado durante el día, entrenando o no. Una caminata registrada por el móvil y el reloj cuenta una sola vez.',
+        'Cuánto te has desplazado durante el día, entrenando o no. Una caminata registrada por el teléfono y el reloj cuenta una sola vez.',
       source: 'No tenemos un rango publicado por edad y sexo, así que sale de tu propia semana.',
       below: 'De momento te has movido menos que en un día normal. Un paseo corto ayuda a recuperarse.',
       within: 'Te has movido más o menos lo habitual. No hace falta añadir más.',

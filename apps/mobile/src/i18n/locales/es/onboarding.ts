@@ -12,14 +12,14 @@ export const onboarding: typeof english = {
       subtitle: 'Elige días que puedas mantener en una semana complicada.',
     },
     body: { title: 'Un poco sobre ti', subtitle: 'Con esto calculamos tus primeras cargas y cuánto comer.' },
-    training: { title: '¿Cómo entrenas hoy?', subtitle: 'Solo usamos el material que tengas.' },
+    training: { title: '¿Cómo entrenas ahora?', subtitle: 'Solo usamos el material que tengas.' },
     food: { title: '¿Cómo comes?', subtitle: 'Las comidas y el escáner tienen en cuenta estas respuestas.' },
     preview: { title: 'Este es tu plan', subtitle: 'Se adapta mientras entrenas y explica cada cambio.' },
   },
   goal: {
     race: { title: 'Una carrera', subtitle: '5K, 10K, media maratón o maratón' },
     strength: { title: 'Fuerza', subtitle: 'Levanta más el día de la prueba' },
-    muscle_gain: { title: 'Ganar músculo', subtitle: 'Gana volumen poco a poco' },
+    muscle_gain: { title: 'Ganar músculo', subtitle: 'Suma masa muscular poco a poco' },
     fat_loss: { title: 'Perder grasa', subtitle: 'Pierde grasa y conserva tu músculo' },
     error: 'Elige un objetivo para continuar.',
   },
@@ -112,7 +112,7 @@ export const onboarding: typeof english = {
   disclaimer: {
     title: 'Antes de empezar',
     message:
-      'Cumbre no es un producto sanitario y no diagnostica ni trata nada. Si tienes algún problema de salud, o un dolor intenso o que se repite, consulta a un profesional de medicina o fisioterapia. Para si notas dolor en el pecho, mareo o una falta de aire inusual.',
+      'Cumbre no es un producto sanitario y no diagnostica ni trata nada. Si tienes algún problema de salud, o un dolor intenso o que se repite, consulta a un profesional de medicina o fisioterapia. Detente si notas dolor en el pecho, mareo o una falta de aire inusual.',
     consent: 'Al empezar, confirmas que has leído el aviso de salud.',
   },
   hasErrors: 'Revisa algunas respuestas de arriba.',

@@ -15,14 +15,14 @@ export const progress: typeof english = {
     length_one: 'Racha de {{count}} día',
     length_other: 'Racha de {{count}} días',
     none: 'Aún sin racha',
-    longest_one: 'Mejor: {{count}} día de entreno',
-    longest_other: 'Mejor: {{count}} días de entreno',
-    start: 'Tu próxima sesión la empieza.',
+    longest_one: 'Tu mejor racha: {{count}} día',
+    longest_other: 'Tu mejor racha: {{count}} días',
+    start: 'Empieza con tu próxima sesión.',
     explanation:
-      'Cada día que entrenas suma uno. El descanso y las pausas la mantienen; una sesión perdida u omitida la reinicia.',
+      'Cada día que entrenas suma uno. El descanso y las pausas la mantienen; una sesión sin hacer u omitida la reinicia.',
     days: {
       trained: 'Entrenado',
-      missed: 'Perdido',
+      missed: 'Sin hacer',
       paused: 'En pausa',
       planned: 'Previsto',
       rest: 'Descanso',
@@ -30,7 +30,7 @@ export const progress: typeof english = {
   },
   charts: {
     title: 'Tendencias',
-    oneRepMax: '1RM estimada',
+    oneRepMax: '1RM estimado',
     changeExercise: 'Cambiar de ejercicio',
     volume: 'Volumen semanal',
     sets: 'Series',
@@ -40,7 +40,7 @@ export const progress: typeof english = {
     running: 'Distancia corrida',
     thisWeek: 'Esta semana',
     bodyWeight: 'Peso corporal',
-    logWeight: 'Anotar peso',
+    logWeight: 'Registrar peso',
     change: '{{change}} desde el {{date}}',
     onePoint: 'El gráfico aparecerá con tu segundo registro.',
     empty: {
@@ -90,11 +90,11 @@ export const progress: typeof english = {
       },
       streak_7: {
         name: 'Chispa',
-        description: 'Llega a una racha de {{threshold}} días de entreno.',
+        description: 'Llega a una racha de {{threshold}} días de entrenamiento.',
       },
       streak_30: {
         name: 'Hoguera',
-        description: 'Llega a una racha de {{threshold}} días de entreno.',
+        description: 'Llega a una racha de {{threshold}} días de entrenamiento.',
       },
       check_ins_20: {
         name: 'Bitácora',
@@ -113,7 +113,7 @@ export const progress: typeof english = {
         description: 'Levanta {{threshold}} en total.',
       },
       lifted_250_tonnes: {
-        name: 'Mueve rocas',
+        name: 'Roca a roca',
         description: 'Levanta {{threshold}} en total.',
       },
       run_marathon_distance: {

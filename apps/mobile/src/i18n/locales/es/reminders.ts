@@ -3,7 +3,7 @@ import type { reminders as english } from '../en/reminders';
 export const reminders: typeof english = {
   title: 'Recordatorios',
   session: {
-    setting: 'Días de entreno',
+    setting: 'Días de entrenamiento',
     hint: 'A las {{time}} los días con sesión',
     title: 'Hoy: {{session}}',
     body: 'Tu sesión te espera cuando quieras.',
@@ -20,7 +20,7 @@ export const reminders: typeof english = {
     title: 'Tu semana, en resumen',
     body: 'Mira lo que has hecho y lo que cambia ahora.',
   },
-  time: 'Hora en los días de entreno',
+  time: 'Hora del recordatorio',
   hour: 'Hora',
   note: 'Los recordatorios se guardan en este teléfono y siguen a tu plan cuando cambia.',
   denied: {
@@ -30,7 +30,7 @@ export const reminders: typeof english = {
     action: 'Abrir los ajustes del teléfono',
   },
   offer: {
-    title: 'Avísame los días de entreno',
+    title: 'Avísame cuando toque entrenar',
     subtitle: 'A la hora que elijas',
   },
 };

@@ -8,7 +8,7 @@ export const review: typeof english = {
   headline: {
     full: 'Semana completa',
     partial: 'Seguiste en marcha',
-    away: 'Una semana fuera',
+    away: 'Una semana tranquila',
     rest: 'Semana de descanso',
   },
   sessionsOf_one: '{{done}} de {{count}} sesión',
@@ -32,8 +32,8 @@ export const review: typeof english = {
   measure: { setCount: 'Fuerza', minutes: 'Carrera y cardio' },
   lifted: '{{weight}} levantados',
   ran: '{{distance}} corriendo',
-  ratings_one: 'Tu check-in',
-  ratings_other: 'Media de {{count}} check-ins',
+  ratings_one: 'Tu valoración',
+  ratings_other: 'Media de {{count}} valoraciones',
   rating: { effort: 'Esfuerzo', pain: 'Dolor (1 es nada)', energy: 'Energía', sleep: 'Calidad del sueño' },
   adjustments: 'Qué cambió',
   nutrition: {

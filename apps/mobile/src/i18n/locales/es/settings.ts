@@ -1,7 +1,7 @@
 import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
-  title: 'Ajustes',
+  title: 'Configuración',
   sections: {
     preferences: 'Preferencias',
     data: 'Tus datos',
@@ -19,7 +19,7 @@ export const settings: typeof english = {
   },
   training: {
     title: 'Objetivo y material',
-    subtitle: 'Fecha, días de entreno y experiencia',
+    subtitle: 'Fecha, días y experiencia',
   },
   saved: 'Cambios guardados',
   units: {
@@ -73,7 +73,7 @@ export const settings: typeof english = {
       },
       stop: {
         title: 'Cuándo parar',
-        body: 'Para y busca ayuda urgente si notas dolor en el pecho, desmayo o una falta de aire inusual. Haz que te valoren un dolor fuerte o que se repite.',
+        body: 'Detente y busca ayuda urgente si notas dolor en el pecho, sensación de desmayo o una falta de aire inusual. Consulta a un profesional si un dolor es fuerte o se repite.',
       },
       food: {
         title: 'Lee siempre la etiqueta',
@@ -104,7 +104,7 @@ export const settings: typeof english = {
       },
       deletion: {
         title: 'Eliminar tus datos',
-        body: 'Al eliminar tu cuenta, en Ajustes > Cuenta, tus registros se borran del servidor y de este teléfono. Tus otros teléfonos borran los suyos al volver a conectarse.',
+        body: 'Al eliminar tu cuenta, en Configuración > Cuenta, tus registros se borran del servidor y de este teléfono. Tus otros teléfonos borran los suyos al volver a conectarse.',
       },
     },
   },
