@@ -125,7 +125,13 @@ export function BadgeSection({ badges }: { badges: BadgeProgress[] }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  grid: { rowGap: spacing.xl, marginHorizontal: -spacing.sm, paddingVertical: spacing.sm },
-  tile: { width: '33.3%', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.xs },
+  grid: { marginHorizontal: -spacing.sm },
+  tile: {
+    width: '33.3%',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.md,
+  },
   tileProgress: { width: 48 },
 });

@@ -52,7 +52,7 @@ function CauseTile({ event, tone }: { event: CauseEvent; tone: Tone }): ReactEle
       </Row>
       <Text variant="label">{title}</Text>
       {rating && (
-        <Row gap="none" align="baseline" isWrapping style={styles.rating}>
+        <Row gap="xs" align="baseline" isWrapping>
           <Text variant="metric" color={tone}>
             {rating.value}
           </Text>
@@ -122,5 +122,4 @@ export function CauseCard({ adjustment, sessions }: CauseCardProps): ReactElemen
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '45%', padding: spacing.md, gap: 2, borderRadius: radius.control },
-  rating: { columnGap: spacing.xs },
 });
