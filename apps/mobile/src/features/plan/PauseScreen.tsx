@@ -90,6 +90,7 @@ function PauseForm({ plan: { goal } }: { plan: PlanView }): ReactElement {
           value={editedEnd === 'from' ? startDate : endDate}
           minDate={editedEnd === 'from' ? earliestDate : startDate}
           maxDate={goal.targetDate}
+          range={{ startDate, endDate }}
           onChange={selectDate}
         />
       </FieldCard>

@@ -58,17 +58,17 @@ export const today = {
     goal_day: {
       title: 'Today is the day',
       message: 'The work is done. Enjoy it, then tell us how it went.',
-      action: 'Record your result',
+      action: 'Record my result',
     },
     goal_passed: {
       title: 'How did it go?',
       message: 'Your goal date has passed. Record the result to see how far you came.',
-      action: 'Record your result',
+      action: 'Record my result',
     },
     goal_finished: {
       title: 'Summit reached',
       message: 'Your next plan starts from the loads you have earned.',
-      action: 'Set your next goal',
+      action: 'Set my next goal',
     },
     guidance: 'See today’s guidance',
     summary: 'See before and after',

@@ -59,7 +59,7 @@ export const checkIn: typeof english = {
     openLog: 'Abrir el registro de ajustes',
   },
   report: {
-    title: 'Indicar dolor',
+    title: 'Avisar de un dolor',
     question: '¿Qué te duele?',
     rule: 'Con {{threshold}} o más, los ejercicios que cargan la zona se sustituyen durante {{dayCount}} días.',
     missingArea: 'Elige dónde te duele.',

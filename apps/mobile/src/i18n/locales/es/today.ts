@@ -3,7 +3,7 @@ import type { today as english } from '../en/today';
 export const today: typeof english = {
   title: 'Hoy',
   scanFood: 'Escanear comida',
-  settings: 'Ajustes',
+  settings: 'Configuración',
   status: {
     asPlanned: 'Según el plan',
     adjusted: 'Ajustada',
@@ -60,19 +60,19 @@ export const today: typeof english = {
     goal_day: {
       title: 'Hoy es el día',
       message: 'El trabajo ya está hecho. Disfrútalo y cuéntanos después cómo te fue.',
-      action: 'Anotar el resultado',
+      action: 'Anotar mi resultado',
     },
     goal_passed: {
       title: '¿Cómo te fue?',
       message: 'La fecha de tu objetivo ya pasó. Anota el resultado para ver cuánto has avanzado.',
-      action: 'Anotar el resultado',
+      action: 'Anotar mi resultado',
     },
     goal_finished: {
       title: 'Cumbre alcanzada',
       message: 'Tu próximo plan parte de las cargas que ya has conseguido.',
-      action: 'Elegir el próximo objetivo',
+      action: 'Elegir mi próximo objetivo',
     },
-    guidance: 'Ver las pautas de hoy',
+    guidance: 'Ver los consejos de hoy',
     summary: 'Ver el antes y el después',
   },
   checkIn: {
