@@ -61,7 +61,7 @@ export const FAT_AND_EXTRA_TABLES: readonly IngredientTable[] = [
       ['jam', '19297', 'jam', 'mermelada', 'tablespoon', 20],
       ['sugar', '19335', 'sugar', 'azúcar', 'teaspoon', 4],
       ['cocoa_powder', '19165', 'cocoa powder, unsweetened', 'cacao en polvo, sin azúcar', 'tablespoon', 5, { portion: [5, 5, 15, 5] }],
-      ['dark_chocolate', '19904', 'dark chocolate, 70–85%', 'chocolate negro, 70–85 %', 'piece', 10, { strictestDiet: 'vegetarian', allergens: ['milk', 'soy'] }],
+      ['dark_chocolate', '19904', 'dark chocolate, 70–85%', 'chocolate negro, 70–85 %', 'piece', 10, { strictestDiet: 'vegetarian', allergens: ['milk', 'soy', 'tree_nuts'] }],
     ],
   },
   {

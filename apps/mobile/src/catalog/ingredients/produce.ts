@@ -20,7 +20,7 @@ export const PRODUCE_TABLES: readonly IngredientTable[] = [
       ['oyster_mushrooms', '11987', 'oyster mushrooms, raw', 'setas de ostra, crudas', 'cup', 86],
       ['shiitake', '11238', 'shiitake, raw', 'shiitake, crudo', 'piece', 19],
       ['pumpkin', '11422', 'pumpkin, raw', 'calabaza, cruda', 'cup', 116],
-      ['butternut_squash', '11485', 'butternut squash, raw', 'calabaza cacahuete, cruda', 'cup', 140],
+      ['butternut_squash', '11485', 'butternut squash, raw', 'calabaza violín, cruda', 'cup', 140],
       ['fennel', '11957', 'fennel, raw', 'hinojo, crudo', 'cup', 87],
       ['turnip', '11564', 'turnip, raw', 'nabo, crudo', 'piece', 122],
       ['snow_peas', '11300', 'snow peas, raw', 'tirabeques, crudos', 'cup', 98],

@@ -46,7 +46,7 @@ export const STARCH_TABLES: readonly IngredientTable[] = [
       ['bagel', '18001', 'bagel', 'bagel', 'piece', 105, { allergens: ['gluten', 'sesame'] }],
       ['wheat_tortilla', '18364', 'flour tortillas', 'tortillas de trigo', 'piece', 45, { portion: [45, 90, 180, 45] }],
       ['corn_tortilla', '18363', 'corn tortillas', 'tortillas de maíz', 'piece', 25, { allergens: [], portion: [50, 75, 175, 25] }],
-      ['gluten_free_bread', '28369', 'gluten-free bread', 'pan sin gluten', 'slice', 30, { allergens: ['soy'] }],
+      ['gluten_free_bread', '28369', 'gluten-free bread', 'pan sin gluten', 'slice', 30, { strictestDiet: 'vegetarian', allergens: ['eggs', 'soy'] }],
       ['rice_cakes', '19051', 'rice cakes', 'tortitas de arroz', 'piece', 9, { storeSection: 'dry_goods', allergens: [], portion: [20, 30, 60, 10] }],
       ['rye_crispbread', '18216', 'rye crispbread', 'pan crujiente de centeno', 'piece', 10, { storeSection: 'dry_goods', portion: [20, 30, 70, 10] }],
     ],
@@ -59,7 +59,7 @@ export const STARCH_TABLES: readonly IngredientTable[] = [
       ['buckwheat_flakes', '20008', 'buckwheat flakes, dry', 'copos de trigo sarraceno, en seco', 'serving', 40, { allergens: [] }],
       ['corn_flakes', '08506', 'corn flakes', 'copos de maíz', 'cup', 28, { portion: [25, 45, 90, 5] }],
       ['puffed_rice', '08156', 'puffed rice', 'arroz inflado', 'cup', 14, { allergens: [], portion: [15, 30, 60, 5] }],
-      ['granola', '08037', 'granola', 'granola', 'cup', 122, { strictestDiet: 'vegetarian', allergens: ['gluten', 'tree_nuts', 'sesame'], portion: [20, 40, 80, 5] }],
+      ['granola', '08037', 'granola', 'granola', 'cup', 122, { strictestDiet: 'vegetarian', allergens: ['gluten', 'peanuts', 'tree_nuts', 'sesame'], portion: [20, 40, 80, 5] }],
     ],
   },
   {

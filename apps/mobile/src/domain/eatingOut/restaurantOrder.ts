@@ -20,7 +20,9 @@ export type RestaurantType = (typeof RESTAURANT_TYPES)[number];
 type OrderingTip =
   | 'addProtein'
   | 'askFishSauce'
+  | 'askFryer'
   | 'askGhee'
+  | 'askNoCheese'
   | 'askStock'
   | 'askVegan'
   | 'bowlNotWrap'

@@ -43,7 +43,9 @@ export const eatingOut = {
   tips: {
     addProtein: 'It’s low in protein, so pair it with a protein that suits your diet.',
     askFishSauce: 'Ask for little oil, and whether it has fish or oyster sauce.',
+    askFryer: 'Ask whether the fryer is shared with meat, fish or batter.',
     askGhee: 'Ask for it to be cooked with oil, not ghee or cream.',
+    askNoCheese: 'Cheese is often added at the end. Ask for none if you avoid it.',
     askStock: 'Ask whether it’s cooked with meat stock or lard.',
     askVegan: 'Ask whether the patty or the bun has egg or milk.',
     bowlNotWrap: 'Have it on a plate, with salad in place of the wrap.',
