@@ -23,17 +23,17 @@ export const ALLERGEN_TERMS: Record<Allergen, IngredientTerms> = {
   },
   crustaceans: {
     terms: `crustacean shellfish shrimp prawn crab lobster crayfish langoustine krill
-      crustaceo marisco gamba langostino camaron cangrejo langosta bogavante cigala
+      crustaceo marisco gamba langostino camaron cangrejo langosta bogavante cigala necora centollo percebe quisquilla
       crustace crevette krebstier\\w* garnele\\w* crostacei gamberi`,
   },
   eggs: {
-    terms: `egg albumen ovalbumin lysozyme mayonnaise meringue huevo yema ovoalbumina ovoproducto lisozima mayonesa
+    terms: `egg albumen ovalbumin lysozyme mayonnaise meringue huevo yema albumina ovoalbumina ovoproducto lisozima mayonesa
       oeuf eier\\w* \\w*vollei\\w* eigelb\\w* huhnerei\\w* uov[ao] ovo`,
     exceptions: 'yemas?_de_esparrago vegan_mayonnaise mayonesa_vegana',
   },
   fish: {
     terms: `fish anchov(y|ies) tuna salmon cod hake sardine mackerel pollock haddock herring trout surimi
-      pescado anchoa boqueron atun bonito bacalao merluza sardina caballa abadejo arenque trucha
+      pescado anchoa boqueron atun bonito bacalao merluza sardina caballa abadejo arenque trucha lubina lenguado panga tilapia pez
       poisson thon saumon \\w*fisch\\w* pesce tonno peixe?`,
   },
   peanuts: {
@@ -42,15 +42,15 @@ export const ALLERGEN_TERMS: Record<Allergen, IngredientTerms> = {
   },
   soy: { terms: 'soy\\w* soja\\w* tofu edamame miso tempeh tamari soia' },
   milk: {
-    terms: `\\w*milk\\w* dairy butter(fat)? cream cheese whey casein\\w* lactose yogh?urt ghee kefir
-      leche lacte[oa] lactosa lactosuero mantequilla nata queso yogur requeson
+    terms: `\\w*milk\\w* dairy butter(fat)? cream cheese whey casein\\w* lactose yogh?urt ghee kefir mozzarella parmesano? cheddar mascarpone ricotta
+      leche lacte[oa] lactosa lactosuero suero lactoalbumina mantequilla nata queso yogur requeson
       lait beurre creme_fraiche fromage lactoserum \\w*milch\\w* \\w*molke\\w* sahne\\w* latte burro formaggio leite llet`,
-    exceptions: `${PLANTS_EN}_?(milk|butter|cream) (leche|mantequilla)_de_${PLANTS_ES} cream_of_tartar butter_bean
+    exceptions: `${PLANTS_EN}_?(milk(?!_chocolate)|butter|cream) (leche|mantequilla)_de_${PLANTS_ES} cream_of_tartar butter_bean
       non_dairy (lait|beurre)_de_(coco|cacao|karite|cacahuete|soja) burro_di_cacao kokosmilch milchsaure\\w*`,
   },
   tree_nuts: {
     terms: `nut almond hazelnut walnut cashew pecan pistachio macadamia marzipan praline
-      frutos?_secos? frutos?_(de|con)_cascara almendra avellana nuez nueces anacardo pacana pistacho mazapan turron
+      frutos?_secos? frutos?_(de|con)_cascara almendra avellana nuez nueces anacardo pacana pistacho pinon mazapan turron
       fruits?_a_coque amande noisette noix pistache schalenfr\\w* mandel\\w* \\w*haselnu\\w* walnu\\w* cashew\\w* frutta_a_guscio mandorl[ae] nocciol[ae] amendoa casca_rija`,
     exceptions: '(ground|monkey|tiger)_nut nuez_(moscada|de_coco|de_cola) noix_(de_)?(muscade|coco|saint_jacques)',
   },
@@ -64,15 +64,15 @@ export const ALLERGEN_TERMS: Record<Allergen, IngredientTerms> = {
   lupin: { terms: 'lupin\\w* altramuz altramuces tremoco' },
   molluscs: {
     terms: `mollus[ck] shellfish mussel oyster clam scallop squid octopus cuttlefish snail
-      molusco marisco mejillon ostra almeja berberecho vieira calamar pulpo sepia pota caracol
+      molusco marisco mejillon ostra almeja berberecho vieira calamar pulpo sepia pota chipiron navaja zamburina caracol
       mollusque weichtier\\w* molluschi`,
     exceptions: 'oyster_mushroom setas?_(de_)?ostra',
   },
 };
 
 export const MEAT_TERMS: IngredientTerms = {
-  terms: `meat beef pork chicken turkey lamb veal duck ham bacon lard tallow gelatine? collagen salami
-    carne ternera vacuno cerdo pollo pavo cordero pato jamon panceta tocino beicon chorizo gelatina colageno
+  terms: `meat beef pork chicken turkey lamb veal duck ham bacon lard tallow gelatine? collagen salami cochineal carmine e_?120
+    carne ternera vacuno cerdo pollo pavo cordero pato jamon panceta tocino beicon chorizo gelatina colageno cochinilla carmin
     viande boeuf porc poulet jambon \\w*fleisch\\w* maiale frango`,
   exceptions:
     '(crab|coconut|clam|lobster)_meat carne_de_(membrillo|cangrejo|coco|pimiento) fish_gelatine? fruchtfleisch',

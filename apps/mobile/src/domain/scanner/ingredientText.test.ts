@@ -11,6 +11,12 @@ describe('findNamedAllergens', () => {
     ['peanut butter', ['peanuts']],
     ['harina de trigo, huevos, leche en polvo', ['gluten', 'eggs', 'milk']],
     ['almond milk', ['tree_nuts']],
+    ['Hazelnut milk chocolate', ['milk', 'tree_nuts']],
+    ['whole milk free from additives', ['milk']],
+    ['tomate, mozzarella, albahaca', ['milk']],
+    ['suero en polvo, albúmina', ['eggs', 'milk']],
+    ['albahaca, piñones', ['tree_nuts']],
+    ['lubina, chipirones, nécoras', ['crustaceans', 'fish', 'molluscs']],
     ['egg free range', ['eggs']],
     ['leche sin lactosa', ['milk']],
     ['avena sin gluten', ['gluten']],
@@ -44,6 +50,7 @@ describe('splitTraceWarning', () => {
 describe('inferStrictestDiet', () => {
   it.each([
     ['azúcar, gelatina', 'omnivore'],
+    ['azúcar, colorante: cochinilla', 'omnivore'],
     ['crab meat, salt', 'pescatarian'],
     ['oats, honey', 'vegetarian'],
     ['garbanzos, agua, sal', 'vegan'],

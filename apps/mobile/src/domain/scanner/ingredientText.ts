@@ -19,7 +19,7 @@ function normalizeIngredientText(text: string): string {
 
 function containsTerm(normalizedText: string, { terms, exceptions }: IngredientTerms): boolean {
   const term = toAlternatives(terms);
-  const ignoredPhrases = [`(?:sin|libre de|free from|sans|senza|sem) ${term}`, `${term} free(?! range)`];
+  const ignoredPhrases = [`(?:sin|libre de|free from|sans|senza|sem) ${term}`, `${term} free(?! range| from| of)`];
   if (exceptions) ignoredPhrases.push(toAlternatives(exceptions));
   const remainingText = normalizedText.replace(new RegExp(`\\b(?:${ignoredPhrases.join('|')})\\b`, 'g'), ',');
   // A percentage can follow a word without a space, so a digit also ends it.

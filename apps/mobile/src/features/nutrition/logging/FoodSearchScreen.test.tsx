@@ -31,6 +31,12 @@ it('names the allergen of a curated food', async () => {
   expect(await screen.findByText(/Contains peanuts/)).toBeOnTheScreen();
 });
 
+it('names the allergen in the name of a USDA food', async () => {
+  await openFood('candies peanut brittle', 'Candies, peanut brittle, prepared-from-recipe');
+
+  expect(await screen.findByText(/Contains peanuts/)).toBeOnTheScreen();
+});
+
 it('says that the allergens of a USDA food are unknown', async () => {
   await openFood('croissant', 'Croissants, butter');
 

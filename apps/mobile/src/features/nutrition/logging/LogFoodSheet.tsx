@@ -6,6 +6,7 @@ import type { CalendarDate } from '@/domain/calendar';
 import { isDietCompatible } from '@/domain/nutrition/diet';
 import { calculatePortionMacros } from '@/domain/nutrition/macros';
 import { createRandomId } from '@/domain/recordId';
+import { findNamedAllergens } from '@/domain/scanner/ingredientText';
 import { useFormat } from '@/i18n/useFormat';
 import { useCommand } from '@/providers/useCommand';
 import { showToast } from '@/store/toastStore';
@@ -17,17 +18,13 @@ import type { LoggableFood } from './loggableFood';
 
 const MAX_LOGGED_GRAMS = 5000;
 
-function RestrictionNotice({ food: { ingredient, source } }: { food: LoggableFood }): ReactElement | null {
+function RestrictionNotice({ food: { ingredient, name, source } }: { food: LoggableFood }): ReactElement | null {
   const { t } = useTranslation(['nutrition', 'scanner']);
   const format = useFormat();
   const restrictions = useFoodRestrictions().data;
   if (!restrictions) return null;
   const { allergies, dietType } = restrictions;
-  if (!ingredient) {
-    const isRelevant = source === 'search' && (allergies.length > 0 || dietType !== 'omnivore');
-    return isRelevant ? <Notice tone="effort" message={t('search.unknownStatus')} /> : null;
-  }
-  const allergenNames = ingredient.allergens
+  const allergenNames = (ingredient?.allergens ?? findNamedAllergens(name, allergies))
     .filter((allergen) => allergies.includes(allergen))
     .map((allergen) => t(`scanner:allergens.${allergen}`));
   if (allergenNames.length > 0) {
@@ -38,6 +35,10 @@ function RestrictionNotice({ food: { ingredient, source } }: { food: LoggableFoo
         message={t('search.allergyConflict', { allergens: format.list(allergenNames) })}
       />
     );
+  }
+  if (!ingredient) {
+    const isRelevant = source === 'search' && (allergies.length > 0 || dietType !== 'omnivore');
+    return isRelevant ? <Notice tone="effort" message={t('search.unknownStatus')} /> : null;
   }
   return isDietCompatible(ingredient.strictestDiet, dietType) ? null : (
     <Notice tone="effort" message={t('search.dietConflict')} />
