@@ -72,6 +72,14 @@ it('never conflicts with the diet or with any number of allergies', () => {
   );
 });
 
+it('plans no lupin for a peanut allergy', () => {
+  const restrictions = { ...NO_RESTRICTIONS, dietType: 'vegan', allergies: ['soy', 'peanuts'] };
+
+  const actual = listItems(generateWeek({ restrictions, stock: new Map([['lupin_beans', 500]]) }));
+
+  expect(actual.filter((item) => item.allergens.includes('lupin'))).toEqual([]);
+});
+
 it('plans four meals a day within tolerance, for any body, goal and diet with up to two allergies', () => {
   fc.assert(
     fc.property(createRequests(2), (request) => {

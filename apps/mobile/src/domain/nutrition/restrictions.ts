@@ -9,10 +9,15 @@ export interface FoodRestrictions {
   excludedIngredientIds: ReadonlySet<string>;
 }
 
+/** Lupin can cause anaphylaxis in people with a peanut allergy, who rarely know to declare it. */
+function isAllergenAvoided(allergen: Allergen, allergies: readonly Allergen[]): boolean {
+  return allergies.includes(allergen) || (allergen === 'lupin' && allergies.includes('peanuts'));
+}
+
 export function isIngredientAllowed(ingredient: Ingredient, restrictions: FoodRestrictions): boolean {
   return (
     isDietCompatible(ingredient.strictestDiet, restrictions.dietType) &&
-    !ingredient.allergens.some((allergen) => restrictions.allergies.includes(allergen)) &&
+    !ingredient.allergens.some((allergen) => isAllergenAvoided(allergen, restrictions.allergies)) &&
     !restrictions.excludedIngredientIds.has(ingredient.id)
   );
 }
