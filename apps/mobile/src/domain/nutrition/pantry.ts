@@ -1,7 +1,10 @@
 import type { Allergen, Meal, PantryItem } from '@/api/schema.gen';
-import type { CalendarDate } from '../calendar';
+import { addDays, type CalendarDate } from '../calendar';
 import { groupBy, sortBy } from '../collections';
 import { formatMealKey, type MealKey } from './meal';
+
+/** Bounds the meals that reading the pantry has to load, whatever the age of the account. */
+const MAX_COUNT_AGE_DAYS = 365;
 
 export interface PantryStock {
   item: PantryItem;
@@ -13,14 +16,20 @@ export interface PantryStock {
   freeGrams: number;
   /** Meals do not draw on a product that has one of the user's allergens, whatever ingredient it is linked to. */
   hasAllergen: boolean;
+  /** The count is too old to rely on, so the item has no stock until its quantity is entered again. */
+  isExpired: boolean;
 }
 
 export interface PantryInput {
   items: readonly PantryItem[];
-  /** One per date and slot, from the earliest `countedDate` on. */
+  /** One per date and slot, from the earliest unexpired `countedDate` on. */
   meals: readonly Meal[];
   allergies: readonly Allergen[];
   today: CalendarDate;
+}
+
+export function isCountExpired(item: PantryItem, today: CalendarDate): boolean {
+  return item.countedDate < addDays(today, -MAX_COUNT_AGE_DAYS);
 }
 
 export function isMealUpcoming(meal: Meal, today: CalendarDate): boolean {
@@ -34,13 +43,12 @@ function wasEatenAfterCount(meal: Meal, item: PantryItem): boolean {
 
 /** Derives each item's stock and reservations. The oldest count is used first. Nothing is stored, so nothing can be subtracted twice. */
 export function calculatePantry({ items, meals, allergies, today }: PantryInput): PantryStock[] {
-  const stocks = sortBy(items, (item) => item.countedAt + item.id).map((item): PantryStock => ({
-    item,
-    stockGrams: item.quantityG,
-    reservations: [],
-    freeGrams: item.quantityG,
-    hasAllergen: item.product?.allergens.some((allergen) => allergies.includes(allergen)) ?? false,
-  }));
+  const stocks = sortBy(items, (item) => item.countedAt + item.id).map((item): PantryStock => {
+    const isExpired = isCountExpired(item, today);
+    const stockGrams = isExpired ? 0 : item.quantityG;
+    const hasAllergen = item.product?.allergens.some((allergen) => allergies.includes(allergen)) ?? false;
+    return { item, stockGrams, reservations: [], freeGrams: stockGrams, hasAllergen, isExpired };
+  });
   const usableStocks = stocks.filter((stock) => !stock.hasAllergen);
   const stocksByIngredient = groupBy(usableStocks, (stock) => stock.item.ingredientId);
 

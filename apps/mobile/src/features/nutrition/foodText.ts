@@ -17,9 +17,10 @@ export class FoodText {
     private readonly format: Formatter,
   ) {}
 
-  /** 150 g or 1.25 kg */
+  /** 150 g or 1.25 kg. 1185 g stays in grams, because "1,185 kg" reads as over a thousand. */
   grams(grams: number): string {
-    return grams >= 1000 ? this.format.quantity(grams / 1000, 'kg', 3) : this.format.quantity(grams, 'g');
+    const isKilograms = grams >= 1000 && Math.round(grams) % 10 === 0;
+    return isKilograms ? this.format.quantity(grams / 1000, 'kg', 2) : this.format.quantity(grams, 'g');
   }
 
   /** The unit that a store uses: as `grams`, or 14.1 oz or 2.2 lb. */

@@ -39,13 +39,14 @@ function StockRow({ stock, onPress }: { stock: PantryStock; onPress: () => void 
   const { t } = useTranslation('nutrition');
   const { language } = useFormat();
   const foodText = useFoodText();
-  const { item, stockGrams, freeGrams, hasAllergen } = stock;
+  const { item, stockGrams, freeGrams, hasAllergen, isExpired } = stock;
   const plannedGrams = stockGrams - freeGrams;
   const section = FOOD_CATALOG.ingredients.get(item.ingredientId ?? '')?.storeSection;
   const { icon, tone } =
     section && !item.product ? SECTION_STYLES[section] : ({ icon: 'barcode', tone: 'neutral' } as const);
 
   function describeStock(): string {
+    if (isExpired) return t('pantry.expired');
     if (stockGrams === 0) return t('pantry.usedUp');
     if (hasAllergen) return t('pantry.allergen');
     if (item.ingredientId === null) return t('pantry.unlinked');

@@ -61,6 +61,17 @@ it('keeps the stock when the week is regenerated twice', async () => {
   expect(await loadTotalStock()).toBe(500);
 });
 
+it.each([
+  ['2028-01-04', { stockGrams: 500, isExpired: false }],
+  ['2028-01-05', { stockGrams: 0, isExpired: true }],
+])('reads a count of 2027-01-04 on %s as %j', async (date, expected) => {
+  await addToPantry(context, RICE);
+
+  context.clock.setDate(date);
+
+  expect(await loadPantry(toQueryContext(context))).toMatchObject([expected]);
+});
+
 describe('with two items of one ingredient', () => {
   let openedStock;
 

@@ -1,6 +1,6 @@
 import type { PantryItem } from '@/api/schema.gen';
 import type { QueryContext } from '@/database';
-import { calculatePantry, type PantryInput, type PantryStock } from '@/domain/nutrition/pantry';
+import { calculatePantry, isCountExpired, type PantryInput, type PantryStock } from '@/domain/nutrition/pantry';
 import { loadVisibleMeals } from '@/features/nutrition/mealRecords';
 import { loadFoodRestrictions } from '@/features/nutrition/profileQueries';
 
@@ -11,7 +11,7 @@ export async function loadPantryInput(
 ): Promise<PantryInput> {
   const items = [...(await reader.listRecords('pantryItem')), ...extraItems];
   const restrictions = await loadFoodRestrictions(reader);
-  const countedDates = items.filter((item) => item.ingredientId !== null).map((item) => item.countedDate);
+  const countedDates = items.filter((item) => item.ingredientId !== null && !isCountExpired(item, today)).map((item) => item.countedDate);
   const [fromDate] = [today, ...countedDates].sort();
   const meals = await loadVisibleMeals(reader, { fromDate }, restrictions);
   return { items, meals, today, allergies: restrictions.allergies };

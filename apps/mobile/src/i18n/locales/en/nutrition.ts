@@ -252,6 +252,7 @@ export const nutrition = {
     allPlanned: 'All planned',
     unplanned: 'Not in any meal yet',
     usedUp: 'Used up',
+    expired: 'Last updated over a year ago. Enter what’s left.',
     unlinked: 'Not linked to an ingredient',
     allergen: 'Has one of your allergens, so meals don’t use it',
     plannedFor: 'Planned for',

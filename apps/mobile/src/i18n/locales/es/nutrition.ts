@@ -67,7 +67,7 @@ export const nutrition: typeof english = {
     regenerateTitle: '¿Regenerar la semana del {{week}}?',
     regenerateAllTitle: '¿Regenerar tus próximas comidas?',
     regenerateMessage:
-      'Se sustituyen las próximas comidas, con tus cambios, y se usa primero tu despensa. Lo que ya has comido se queda.',
+      'Se sustituyen las próximas comidas, también las que hayas editado. Se usa primero tu despensa y se conserva lo que ya has comido.',
     regenerateConfirm: 'Regenerar comidas',
     regenerated: 'Tus comidas y tu lista de la compra están al día.',
     planNext: 'Planificar la próxima semana',
@@ -254,6 +254,7 @@ export const nutrition: typeof english = {
     allPlanned: 'Todo previsto',
     unplanned: 'Aún en ninguna comida',
     usedUp: 'Agotado',
+    expired: 'Lleva más de un año sin actualizar. Indica cuánto queda.',
     unlinked: 'Sin vincular a un ingrediente',
     allergen: 'Lleva uno de tus alérgenos y no se usa en las comidas',
     plannedFor: 'Previsto para',
