@@ -37,6 +37,12 @@ interface AmountFormProps {
 }
 
 const GRAM_UNIT_INDEX = 0;
+const THOUSANDS_PATTERN = /^([1-9]\d{0,2})[.,](\d{3})$/;
+
+/** Food is not weighed to the milligram, so "1.500" and "1,500" grams are both 1500. */
+function removeThousandsSeparator(text: string): string {
+  return text.trim().replace(THOUSANDS_PATTERN, '$1$2');
+}
 
 function useAmountUnits({ hasBulkUnit, ingredient, measures = [] }: AmountFormProps): AmountUnit[] {
   const { t } = useTranslation('nutrition');
@@ -63,10 +69,15 @@ export function AmountForm(props: AmountFormProps): ReactElement {
   const units = useAmountUnits(props);
   const [unitIndex, setUnitIndex] = useState(GRAM_UNIT_INDEX);
   const { grams: unitGrams = 1, symbol } = units[unitIndex] ?? {};
-  const gramsSchema = createNumberSchema(format, {
+  const amountSchema = createNumberSchema(format, {
     minimum: Math.ceil((minimumGrams / unitGrams) * 100) / 100,
     maximum: Math.floor(maximumGrams / unitGrams),
-  }).transform((amount) => Math.round(amount * unitGrams));
+  });
+  const gramsSchema = z
+    .string()
+    .transform((text) => (unitIndex === GRAM_UNIT_INDEX ? removeThousandsSeparator(text) : text))
+    .pipe(amountSchema)
+    .transform((amount) => Math.round(amount * unitGrams));
   const form = useForm({
     defaultValues: { amount: initialGrams === null ? '' : format.inputNumber(Math.round(initialGrams)) },
     resolver: zodResolver(z.object({ amount: gramsSchema })),

@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { FOOD_CATALOG } from '@/catalog/foodCatalog';
 import { Button, DividedList, ListRow, SearchField, Sheet, Text } from '@/components';
 import { requireIngredient } from '@/domain/nutrition/food';
+import { isIngredientAllowed } from '@/domain/nutrition/restrictions';
 import { SECTION_STYLES } from '@/features/nutrition/appearance';
 import { searchIngredients } from '@/features/nutrition/foodSearch';
+import { useFoodRestrictions } from '@/features/nutrition/hooks';
 import { useFormat } from '@/i18n/useFormat';
 
-/** Shown before anything is typed. */
+/** Shown before anything is typed, unless they conflict with a restriction. */
 const STAPLE_IDS = ['white_rice', 'pasta', 'oats', 'egg', 'olive_oil', 'chicken_breast'];
 const MAX_RESULT_COUNT = 12;
 const ROW_HEIGHT = 65;
@@ -25,14 +27,16 @@ export function IngredientPickerSheet({ title, onSelect, onClear, onClose }: Ing
   const { t } = useTranslation('nutrition');
   const format = useFormat();
   const [query, setQuery] = useState('');
-  const ingredients = query.trim()
-    ? searchIngredients(query).slice(0, MAX_RESULT_COUNT)
-    : STAPLE_IDS.map((id) => requireIngredient(FOOD_CATALOG, id));
+  const restrictions = useFoodRestrictions().data;
+  const staples = STAPLE_IDS.map((id) => requireIngredient(FOOD_CATALOG, id)).filter(
+    (ingredient) => restrictions && isIngredientAllowed(ingredient, restrictions),
+  );
+  const ingredients = query.trim() ? searchIngredients(query).slice(0, MAX_RESULT_COUNT) : staples;
   return (
     <Sheet title={title} onClose={onClose}>
       <SearchField placeholder={t('pantry.search')} value={query} onChangeText={setQuery} />
       <View style={styles.results}>
-        {ingredients.length === 0 && <Text color="secondary">{t('pantry.noMatch')}</Text>}
+        {query.trim() !== '' && ingredients.length === 0 && <Text color="secondary">{t('pantry.noMatch')}</Text>}
         <DividedList>
           {ingredients.map(({ id, name, storeSection }) => (
             <ListRow

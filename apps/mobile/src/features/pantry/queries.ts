@@ -11,7 +11,9 @@ export async function loadPantryInput(
 ): Promise<PantryInput> {
   const items = [...(await reader.listRecords('pantryItem')), ...extraItems];
   const restrictions = await loadFoodRestrictions(reader);
-  const countedDates = items.filter((item) => item.ingredientId !== null && !isCountExpired(item, today)).map((item) => item.countedDate);
+  const countedDates = items
+    .filter((item) => item.ingredientId !== null && !isCountExpired(item, today))
+    .map((item) => item.countedDate);
   const [fromDate] = [today, ...countedDates].sort();
   const meals = await loadVisibleMeals(reader, { fromDate }, restrictions);
   return { items, meals, today, allergies: restrictions.allergies };

@@ -25,6 +25,16 @@ it('logs a food in a household measure', async () => {
   expect(await database.listRecords('eatenFood')).toMatchObject([{ foodId: 'banana', grams: 177 }]);
 });
 
+it.each(['1.500', '1,500'])('reads %s g as 1500 g', async (text) => {
+  const { database } = await openFood('sandia', 'Watermelon');
+  fireEvent.changeText(screen.getByLabelText('Amount'), text);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Log as eaten' }));
+
+  await screen.findByText('Logged Watermelon.');
+  expect(await database.listRecords('eatenFood')).toMatchObject([{ grams: 1500 }]);
+});
+
 it('names the allergen of a curated food', async () => {
   await openFood('peanut butter', 'Peanut butter');
 

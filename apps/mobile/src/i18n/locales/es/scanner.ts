@@ -155,7 +155,7 @@ export const scanner: typeof english = {
     delete: 'Eliminar escaneo',
     deleted: 'Escaneo eliminado',
     ingredients: 'Ingredientes',
-    noneDeclared: 'No declara alérgenos',
+    noneDeclared: 'Ningún alérgeno declarado',
     noAllergenData: 'Sin información de alérgenos',
     usuallyContains: 'Suele contener',
     noUsualAllergens: 'Ningún alérgeno habitual, pero las recetas varían',
