@@ -101,7 +101,6 @@ export const nutrition = {
     markEaten: 'I ate this',
     eatenLabel: '{{slot}} eaten',
     markUneaten: 'Mark as not eaten',
-    eaten: 'Eaten',
     swapLabel: 'Swap {{name}}, {{grams}}',
     ingredients: 'Ingredients',
     sides: 'On the side',

@@ -93,7 +93,7 @@ export const nutrition: typeof english = {
     pastEmptyMessage: 'Todavía puedes registrar lo que comiste.',
     noTargetTitle: 'Primero, tus objetivos',
     noTargetMessage: 'Indica tu peso, altura y edad, y planificaremos tus comidas.',
-    noTargetAction: 'Abrir Ajustes',
+    noTargetAction: 'Abrir Configuración',
   },
   today: {
     title: 'Comidas',
@@ -103,7 +103,6 @@ export const nutrition: typeof english = {
     markEaten: 'Me lo he comido',
     eatenLabel: '{{slot}}: ya tomado',
     markUneaten: 'Marcar como pendiente',
-    eaten: 'Comido',
     swapLabel: 'Cambiar {{name}}, {{grams}}',
     ingredients: 'Ingredientes',
     sides: 'Para acompañar',

@@ -1,7 +1,7 @@
 import type { scanner as english } from '../en/scanner';
 
 export const scanner: typeof english = {
-  title: 'Escanear alimento',
+  title: 'Escanear comida',
   search: 'Buscar un alimento',
   modes: {
     barcode: 'Código de barras',
