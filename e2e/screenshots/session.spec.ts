@@ -16,6 +16,7 @@ test('player and check-in', async ({ phone }) => {
   await phone.capture('player-warm-up');
   await phone.tap(t('player:hideWarmUp'));
   await phone.tap(t('player:table.log', { name: t('player:table.setName', { number: 1 }) }));
+  await phone.page.getByRole('timer').waitFor();
   await phone.capture('player', FOLD);
 
   await phone.page.getByRole('textbox').nth(2).fill('6000');

@@ -164,7 +164,7 @@ interface PreviousCellProps {
 function PreviousCell({ text, name, onPress }: PreviousCellProps): ReactElement {
   const { t } = useTranslation('player');
   const styles = useStyles();
-  const summary = text ? [text.load, text.amount].filter(Boolean).join(' × ') : '–';
+  const summary = text ? [text.load, text.amount].filter(Boolean).join(' ×\u00a0') : '–';
   const label = (
     <Text variant="caption" color="secondary" align="center" maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
       {summary}

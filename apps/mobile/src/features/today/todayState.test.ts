@@ -1,6 +1,6 @@
 import { toQueryContext } from '@/database';
 import { saveMorningCheck } from '@/features/health/commands';
-import { pausePlan, recordGoalResult, skipSession, startSession } from '@/features/training/commands';
+import { evaluatePlan, pausePlan, recordGoalResult, skipSession, startSession } from '@/features/training/commands';
 import { createTestContext } from '@/testing/createTestContext';
 import { createTestPlan, performSession, requirePlan } from '@/testing/trainingDriver';
 import { loadToday } from './queries';
@@ -62,6 +62,14 @@ describe('findLatestChange', () => {
     expect((await loadToday(toQueryContext(context))).latestChange).toMatchObject({ rule: 'volume_down' });
   });
 
+  it('leaves out the result of a paused week', async () => {
+    await pausePlan(context, { startDate: '2027-01-04', endDate: '2027-01-10', reason: 'travel' });
+    context.clock.setDate('2027-01-11');
+    await evaluatePlan(context);
+
+    expect((await loadToday(toQueryContext(context))).latestChange).toMatchObject({ rule: 'reschedule' });
+  });
+
   it('does not repeat an entry that the session card lists', async () => {
     await saveMorningCheck(context, { energy: 3, sleep: 3 });
 
@@ -90,6 +98,10 @@ describe('listMissedSessions', () => {
     await performSession(context, (await requirePlan(context)).sessions[1]);
 
     expect(await listMissedDates('2027-01-11')).toEqual(['2027-01-07', '2027-01-09']);
+  });
+
+  it('lists none once no training session is left', async () => {
+    expect(await listMissedDates('2027-02-07')).toEqual([]);
   });
 
   it('lists none once a backdated pause covers them', async () => {

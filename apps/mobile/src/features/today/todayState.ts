@@ -39,14 +39,18 @@ export function getTodayState(plan: PlanView | null, today: CalendarDate): Today
     : { kind: 'rest', reason: getRestReason(todaySessions) };
 }
 
+/** Returns false for a new plan, and for the result of a week without sessions, such as a paused one. */
+function isNoteworthy({ rule, explanation }: Adjustment): boolean {
+  return explanation.code === 'progress_withheld' ? explanation.parameters.sessionCount > 0 : rule !== 'plan_created';
+}
+
 /** Returns the newest entry that the session card does not list. A lighter next week outranks any newer entry. */
 export function findLatestChange(plan: PlanView, log: readonly LogEntry[], state: TodayState): Adjustment | null {
   const nextWeek = plan.currentWeek && plan.weeks[plan.weeks.indexOf(plan.currentWeek) + 1];
   if (nextWeek?.reduction) return nextWeek.reduction;
   const listedIds = state.kind === 'planned' ? state.session.adjustments.map(({ id }) => id) : [];
   return (
-    log.find(({ adjustment }) => adjustment.rule !== 'plan_created' && !listedIds.includes(adjustment.id))
-      ?.adjustment ?? null
+    log.find(({ adjustment }) => isNoteworthy(adjustment) && !listedIds.includes(adjustment.id))?.adjustment ?? null
   );
 }
 
@@ -61,7 +65,8 @@ export function findUnratedSession(plan: PlanView, today: CalendarDate): PlanSes
 
 /** Returns the sessions missed since the user last trained, paused or skipped, oldest first. */
 export function listMissedSessions(plan: PlanView, today: CalendarDate): PlanSession[] {
-  if (plan.currentPause || today >= plan.goal.targetDate) return [];
+  // Once only the event is left, rest serves the goal better than a late session.
+  if (plan.currentPause || !plan.nextSession || plan.nextSession.prescription.event) return [];
   const sessions = plan.sessions.filter(
     ({ date, status }) => date <= today && status !== 'planned' && status !== 'rest',
   );

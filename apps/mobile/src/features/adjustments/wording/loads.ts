@@ -58,6 +58,7 @@ export function describeProgressWithheld(
   const { t, format, training } = context;
   const values = {
     ...parameters,
+    count: parameters.sessionCount,
     meanEffort: format.number(parameters.meanEffort ?? 0, 1),
     highestPain: parameters.highestPain ?? PAIN_THRESHOLD,
     maxMeanEffort: PROGRESS_MAX_MEAN_EFFORT,

@@ -84,7 +84,8 @@ export const adjustments = {
     withheldEffect: 'So the following week gets no extra increase. What you earned set by set still counts.',
     condition: {
       no_sessions: 'the week had no sessions',
-      sessions_not_done: 'you did {{doneCount}} of {{sessionCount}} sessions',
+      sessions_not_done_one: 'its only session wasn’t done',
+      sessions_not_done_other: 'you did {{doneCount}} of {{count}} sessions',
       sessions_not_rated: 'a check-in is missing',
       effort_high: 'your average effort of {{meanEffort}} was above {{maxMeanEffort}}',
       pain: 'pain reached {{highestPain}}',

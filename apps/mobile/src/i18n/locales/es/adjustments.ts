@@ -86,7 +86,8 @@ export const adjustments: typeof english = {
     withheldEffect: 'Por eso la semana siguiente no tiene subida extra. Lo que ganaste serie a serie se mantiene.',
     condition: {
       no_sessions: 'la semana no tenía sesiones',
-      sessions_not_done: 'hiciste {{doneCount}} de {{sessionCount}} sesiones',
+      sessions_not_done_one: 'su única sesión quedó sin hacer',
+      sessions_not_done_other: 'hiciste {{doneCount}} de {{count}} sesiones',
       sessions_not_rated: 'falta un check-in',
       effort_high: 'tu esfuerzo medio de {{meanEffort}} superó el {{maxMeanEffort}}',
       pain: 'el dolor llegó a {{highestPain}}',
