@@ -57,6 +57,20 @@ test('run', async ({ phone }) => {
   await phone.capture('pain-report');
 });
 
+test('a session left open, and missed sessions', async ({ phone }) => {
+  const { t } = phone;
+  await phone.loadScenario('freshStrength');
+  await phone.tap(t('today:startSession'));
+  await phone.page.waitForURL('**/player/**');
+  await phone.tap(t('close'));
+  await phone.setDate('2027-01-07');
+  await phone.getText(t('today:leftOpen.discard', { date: '|' }).split('|')[0]).waitFor();
+  await phone.capture('today-left-open');
+  await phone.tap(t('player:discard.confirm'));
+  await phone.getText(t('today:missed.severalMessage')).waitFor();
+  await phone.capture('today-missed');
+});
+
 test('exercise library', async ({ phone }) => {
   await phone.loadScenario('week6');
   await phone.navigate('/exercises');

@@ -12,6 +12,8 @@ import { spacing } from '@/theme';
 import { loadExerciseSets } from './queries';
 
 const RECENT_SESSION_COUNT = 5;
+/** Fits a set such as "102.5 kg × 10" on one line. Narrower screens stack the two cards. */
+const RECORD_CARD_MIN_WIDTH = 168;
 
 /** The user's records and latest sessions with one exercise. */
 export function ExerciseHistory({ exerciseId }: { exerciseId: string }): ReactElement {
@@ -26,7 +28,7 @@ export function ExerciseHistory({ exerciseId }: { exerciseId: string }): ReactEl
           </ListCard>
         ) : (
           <>
-            <Row align="stretch" gap="md">
+            <Row align="stretch" gap="md" isWrapping>
               <RecordCard label={t('bestSet')} set={findBestSet(sets)} />
               <RecordCard label={t('heaviestSet')} set={findHeaviestSet(sets)} />
             </Row>
@@ -43,7 +45,7 @@ function RecordCard({ label, set }: { label: string; set: LoggedSet | null }): R
   const text = useTrainingText();
   if (!set) return null;
   return (
-    <Card style={{ flex: 1, gap: spacing.xs }}>
+    <Card style={{ flexGrow: 1, flexBasis: RECORD_CARD_MIN_WIDTH, gap: spacing.xs }}>
       <Row gap="xs">
         <Icon name="trophy" size={15} color="effort" />
         <Text variant="label" color="effort" isFlexible>
