@@ -17,6 +17,7 @@ async function main([path, ...extraArguments]: string[]): Promise<void> {
 }
 
 main(process.argv.slice(2)).catch((error: Error) => {
-  console.error(`simulate: ${error.message}`);
+  // The message of a JSON syntax error quotes the file, line breaks included.
+  console.error(`simulate: ${error.message.replace(/\s+/g, ' ')}`);
   process.exitCode = 1;
 });

@@ -18,7 +18,11 @@ const scenarioSchema = z.strictObject({
   goal: z.strictObject({
     type: z.enum(goalTypeValues),
     targetDate: z.iso.date(),
-    weekdays: z.array(z.int().min(1).max(7)).min(2).max(6),
+    weekdays: z
+      .array(z.int().min(1).max(7))
+      .min(2)
+      .max(6)
+      .refine((days) => new Set(days).size === days.length, 'expected distinct days'),
     sessionMinutes: z.int().min(10).max(240).default(60),
     raceDistance: z.enum(raceDistanceValues).default('10k'),
   }),
@@ -48,7 +52,8 @@ const scenarioSchema = z.strictObject({
           sleep: rating,
           missedReps: z.array(z.int().min(0)),
         })
-        .partial(),
+        .partial()
+        .refine((item) => !item.skip || Object.keys(item).length === 1, 'expected no other field when skip is true'),
     )
     .default([]),
 });
@@ -58,7 +63,8 @@ export type ScenarioInput = z.input<typeof scenarioSchema>;
 
 /** Returns `input` with its defaults, and otherwise throws an error that names each invalid field. */
 export function parseScenario(input: unknown): Scenario {
-  const result = scenarioSchema.safeParse(input, { reportInput: true });
-  if (!result.success) throw new Error(`the scenario is invalid:\n${z.prettifyError(result.error)}`);
-  return result.data;
+  const result = scenarioSchema.safeParse(input);
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path, message }) => `${z.core.toDotPath(path) || 'root'}: ${message}`);
+  throw new Error(`invalid scenario: ${problems.join('; ')}`);
 }

@@ -36,9 +36,15 @@ it('leaves each exercise’s first set short for missedReps [1]', async () => {
 it.each([
   [{ sessions: [{ effort: 11 }] }, 'sessions[0].effort'],
   [{ sessions: [{ efort: 9 }] }, 'efort'],
+  [{ sessions: [{ skip: true, effort: 9 }] }, 'sessions[0]: expected no other field when skip is true'],
+  [{ goal: { ...example.goal, weekdays: [1, 1] } }, 'goal.weekdays: expected distinct days'],
   [{ startDate: '2027-02-30' }, 'startDate'],
   [{ startDate: '2027-03-20' }, 'targetDate 2027-03-28 is 8 days after 2027-03-20; expected 28 to 364'],
   [{ sessions: Array(49).fill({}) }, 'sessions has 49 items, but the plan has only 48 sessions'],
 ])('names the cause for an invalid scenario (%#)', async (overrides, expected) => {
   await expect(simulate({ ...example, ...overrides })).rejects.toThrow(expected);
+});
+
+it('names every invalid field in one line', async () => {
+  await expect(simulate({})).rejects.toThrow(/^invalid scenario: startDate: .+; goal: .+$/);
 });
