@@ -32,7 +32,10 @@ export function compareStrings(first: string, second: string): number {
 
 /** Returns a copy of `items` in ascending order of a string key, such as a date or a timestamp. */
 export function sortBy<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
-  return [...items].sort((first, second) => compareStrings(getKey(first), getKey(second)));
+  return items
+    .map((item) => ({ item, key: getKey(item) }))
+    .sort((first, second) => compareStrings(first.key, second.key))
+    .map(({ item }) => item);
 }
 
 /** Returns `items` with `item` removed if it is present, and appended otherwise. */

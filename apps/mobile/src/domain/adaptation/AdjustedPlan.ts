@@ -66,11 +66,25 @@ export function isTrainable(session: AdjustedSession): boolean {
   return session.availability === 'planned' && !isRestDay(session.content) && !session.content.event;
 }
 
+/** Counts the `loads` that start on or before `date`, by binary search. `loads` is in ascending order of start date. */
+function countLoadsThrough(loads: readonly DatedLoad[], date: CalendarDate): number {
+  let low = 0;
+  let high = loads.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((loads[middle] as DatedLoad).change.startDate <= date) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
 function changeContent(content: AdjustedContent, change: SessionChange): AdjustedContent {
   switch (change.type) {
     case 'exercise': {
-      const replacement = change.after ? [{ ...change.after, slotId: change.slotId }] : [];
-      const exercises = content.exercises.flatMap((slot) => (getSlotId(slot) === change.slotId ? replacement : [slot]));
+      const { slotId, after } = change;
+      const exercises = after
+        ? content.exercises.map((slot) => (getSlotId(slot) === slotId ? { ...after, slotId } : slot))
+        : content.exercises.filter((slot) => getSlotId(slot) !== slotId);
       return { ...content, exercises };
     }
     case 'set_count': {
@@ -120,7 +134,8 @@ export class AdjustedPlan {
 
   /** Returns the working load with the latest start date on or before `date`, or else the starting load. */
   getLoad(exerciseId: string, date: CalendarDate): ResolvedLoad | undefined {
-    const datedLoad = this.datedLoads.get(exerciseId)?.findLast(({ change }) => change.startDate <= date);
+    const loads = this.datedLoads.get(exerciseId) ?? [];
+    const datedLoad = loads[countLoadsThrough(loads, date) - 1];
     if (!datedLoad) {
       const workingLoad = this.startingLoads.get(exerciseId);
       return workingLoad && { workingLoad };
@@ -169,9 +184,7 @@ export class AdjustedPlan {
 
   private insertLoad(change: LoadChange, adjustmentId: string): void {
     const loads = this.datedLoads.get(change.exerciseId) ?? [];
-    let index = loads.length;
-    while (index > 0 && (loads[index - 1] as DatedLoad).change.startDate > change.startDate) index -= 1;
-    loads.splice(index, 0, { change, adjustmentId });
+    loads.splice(countLoadsThrough(loads, change.startDate), 0, { change, adjustmentId });
     this.datedLoads.set(change.exerciseId, loads);
   }
 
