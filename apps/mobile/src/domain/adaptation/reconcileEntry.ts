@@ -26,14 +26,14 @@ function omitLabels(change: PlanChange): object {
   return change.type === 'load' ? change : { ...change, date: undefined, exerciseId: undefined };
 }
 
-/** Returns the parts of an entry in which a difference is a reason for a revision. */
-function selectComparedValues(
+/** Returns, as JSON, the parts of an entry in which a difference is a reason for a revision. */
+function serializeComparedValues(
   planChanges: readonly PlanChange[],
   sources: readonly TriggerSource[],
   facts: TriggerData['facts'],
   history: TrainingHistory,
-): unknown {
-  return toStoredForm({
+): string {
+  return JSON.stringify({
     planChanges: planChanges.filter((change) => !isForStartedSession(change, history)).map(omitLabels),
     causes: sources.filter(({ role }) => role === 'cause').map(({ id, values }) => [id, values]),
     facts,
@@ -41,12 +41,19 @@ function selectComparedValues(
 }
 
 function matchesEntry(result: RuleResult | null, entry: Entry | undefined, history: TrainingHistory): boolean {
-  if (!entry || isReversal(entry)) return result === null;
+  if (!entry) return result === null;
+  // A reversal keeps the changes of started sessions, and must drop those of a session that was discarded since.
+  if (isReversal(entry)) return !result && entry.planChanges.every((change) => isForStartedSession(change, history));
   if (!result) return false;
-  return isEqual(
-    selectComparedValues(result.planChanges, result.causes, result.facts ?? {}, history),
-    selectComparedValues(entry.planChanges, entry.triggerData.sources, entry.triggerData.facts, history),
+  const evaluated = serializeComparedValues(result.planChanges, result.causes, result.facts ?? {}, history);
+  const stored = serializeComparedValues(
+    entry.planChanges,
+    entry.triggerData.sources,
+    entry.triggerData.facts,
+    history,
   );
+  // Equal values can differ in key order.
+  return evaluated === stored || isEqual(JSON.parse(evaluated), JSON.parse(stored));
 }
 
 /** Returns a key that orders the versions of a row as sync does. */
@@ -84,7 +91,7 @@ function createReversal(entry: Entry, history: TrainingHistory): RuleResult {
     thresholds: entry.triggerData.thresholds,
     causeDate: entry.triggerData.causeDate,
     evidenceRef: entry.evidenceRef,
-    explain: () => ({ code: 'reversed', parameters: { cause } }),
+    explain: () => (isReversal(entry) ? entry.explanation : { code: 'reversed', parameters: { cause } }),
   };
 }
 

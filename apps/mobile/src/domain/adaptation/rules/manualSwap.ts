@@ -6,7 +6,7 @@ import { citeCause, type RuleInput, type RuleResult, type RuleScope } from '../r
 import { parseSessionId } from '../sessionId';
 import { createEnduranceChange, createExerciseChange, listExerciseIds } from '../substitutes';
 
-function coversSession(swap: ExerciseSwap, session: AdjustedSession): boolean {
+export function coversSession(swap: ExerciseSwap, session: AdjustedSession): boolean {
   return session.id === swap.sessionId || (swap.scope === 'from_now_on' && session.date >= swap.date);
 }
 
@@ -33,12 +33,15 @@ function evaluateSwap(swap: ExerciseSwap, { plan, catalog }: RuleInput): RuleRes
 
 /** A swap replaces an exercise in one session or from its date on, while the replacement's equipment is available. */
 export function listManualSwapScopes(input: RuleInput): RuleScope[] {
-  const { targetDate } = input.plan.baseline.goalSettings;
-  return input.history.listRecords('exerciseSwap').map((swap) => ({
-    scopeKey: swap.id,
-    scopeDate: swap.date,
-    scopeTime: swap.createdAt,
-    endDate: swap.scope === 'from_now_on' ? targetDate : parseSessionId(swap.sessionId).originalDate,
-    evaluate: () => evaluateSwap(swap, input),
-  }));
+  return input.history.listRecords('exerciseSwap').map((swap) => {
+    const { originalDate } = parseSessionId(swap.sessionId);
+    return {
+      scopeKey: swap.id,
+      scopeDate: swap.date,
+      scopeTime: swap.createdAt,
+      // This holds for a swap from now on too: only a move across its date changes which sessions it covers.
+      endDate: originalDate > swap.date ? originalDate : swap.date,
+      evaluate: () => evaluateSwap(swap, input),
+    };
+  });
 }

@@ -1,5 +1,6 @@
-import type { BodyArea, PlanChange } from '@/api/schema.gen';
+import type { BodyArea, ExerciseSwap, PlanChange } from '@/api/schema.gen';
 
+import { sortBy } from '../../collections';
 import { stressesAnyArea, type Exercise } from '../../exercise';
 import { getSlotId, isSessionChange, type AdjustedContent, type AdjustedSession } from '../AdjustedPlan';
 import {
@@ -15,10 +16,13 @@ import {
   createEnduranceChange,
   createExerciseChange,
   findUnrelatedSubstitute,
+  isAllowedSubstitute,
   listExerciseIds,
   listSubstitutes,
+  type SubstituteConstraints,
 } from '../substitutes';
 import { PAIN_RECURRENCE_DAY_COUNT, PAIN_THRESHOLD, RESTRICTION_DAY_COUNT, SEVERE_PAIN_THRESHOLD } from '../thresholds';
+import { coversSession } from './manualSwap';
 
 const THRESHOLDS = {
   pain: PAIN_THRESHOLD,
@@ -26,6 +30,18 @@ const THRESHOLDS = {
   restrictionDayCount: RESTRICTION_DAY_COUNT,
   recurrenceDayCount: PAIN_RECURRENCE_DAY_COUNT,
 };
+
+/** Manual swaps are applied before this rule, so they miss its substitutes. This applies `swaps`, in order, to one. */
+function applySwaps(
+  substitute: Exercise,
+  swaps: readonly ExerciseSwap[],
+  constraints: SubstituteConstraints,
+): Exercise {
+  return swaps.reduce((current, { exerciseId, replacementId }) => {
+    const replacement = exerciseId === current.id && constraints.catalog.get(replacementId);
+    return replacement && isAllowedSubstitute(current, replacement, constraints) ? replacement : current;
+  }, substitute);
+}
 
 /**
  * Replaces each exercise of `session` that stresses a restricted area. Substitutes come from `unrestricted`, the
@@ -35,11 +51,15 @@ function listSessionChanges(
   session: AdjustedSession,
   unrestricted: AdjustedContent,
   restrictedAreas: readonly BodyArea[],
-  { plan, catalog }: RuleInput,
+  { plan, history, catalog }: RuleInput,
 ): PlanChange[] {
   const { athlete } = plan.baseline;
   const usedIds = listExerciseIds(session.content);
   const constraints = { catalog, athlete, restrictedAreas, usedIds };
+  const swaps = sortBy(
+    history.listRecords('exerciseSwap').filter((swap) => coversSession(swap, session)),
+    ({ date, createdAt, id }) => `${date} ${createdAt} ${id}`,
+  );
 
   function isRestricted({ exerciseId }: { exerciseId: string }): boolean {
     const exercise = catalog.get(exerciseId);
@@ -49,8 +69,10 @@ function listSessionChanges(
   function takeReplacement({ exerciseId }: { exerciseId: string }): Exercise | undefined {
     const exercise = catalog.get(exerciseId);
     if (!exercise) return undefined;
-    const replacement = listSubstitutes(exercise, constraints)[0] ?? findUnrelatedSubstitute(exercise, constraints);
-    if (replacement) usedIds.push(replacement.id);
+    const substitute = listSubstitutes(exercise, constraints)[0] ?? findUnrelatedSubstitute(exercise, constraints);
+    if (!substitute) return undefined;
+    const replacement = applySwaps(substitute, swaps, constraints);
+    usedIds.push(substitute.id, replacement.id);
     return replacement;
   }
 
@@ -111,7 +133,12 @@ export function listPainSwapScopes(input: RuleInput): RuleScope[] {
       scopeTime: episode.record.createdAt,
       endDate: episode.endDate,
       evaluate: () => evaluateEpisode(episode),
-      listContext: () =>
-        listRecentEpisodes(episodes, episode).flatMap(({ entityType, record }) => citeContext(entityType, [record])),
+      listContext: () => [
+        ...listRecentEpisodes(episodes, episode).flatMap(({ entityType, record }) => citeContext(entityType, [record])),
+        ...citeContext(
+          'exerciseSwap',
+          history.listRecords('exerciseSwap').filter(({ date }) => date <= episode.endDate),
+        ),
+      ],
     }));
 }

@@ -43,7 +43,10 @@ async function writeDiscard(transaction: Transaction, { id, sessionId }: Session
   }
 }
 
-/** Ends the sessions left in progress: one with performed sets is finished, and an empty one is discarded. */
+/**
+ * Ends the sessions left in progress: one with performed sets is finished, and an empty one is discarded. Returns the
+ * changed dates, which is the goal's start if there was such a session: an entry of any date can cover a discarded one.
+ */
 export async function closeOpenSessions(
   transaction: Transaction,
   clock: Clock,
@@ -54,7 +57,7 @@ export async function closeOpenSessions(
     if (await hasPerformedSets(transaction, log)) await writeFinish(transaction, clock, log);
     else await writeDiscard(transaction, log);
   }
-  return openLogs.flatMap(({ date, plannedDate }) => [date, plannedDate]);
+  return openLogs.length > 0 ? [plan.goal.startDate] : [];
 }
 
 /** Brings the plan up to date with what `transaction` has changed, then freezes the session in a log. */
@@ -134,6 +137,6 @@ export function discardSession({ database, clock }: CommandContext, sessionId: s
       throw new TrainingError('session_started', `sessionId "${sessionId}" has performed sets`);
     }
     await writeDiscard(transaction, log);
-    return appendAdjustments(transaction, clock, [log.date, log.plannedDate]);
+    return appendAdjustments(transaction, clock, 'all');
   });
 }

@@ -9,6 +9,7 @@ import {
   reportPain,
   saveCheckIn,
   startEmergencyRoutine,
+  startSession,
   swapExercise,
 } from '../commands';
 import { loadSwapOptions } from '../queries';
@@ -150,6 +151,21 @@ describe('replacement', () => {
     await reportPain(context, KNEE_PAIN);
 
     expect(await findExerciseIds(context, '2027-01-04')).toEqual([safeSubstituteIds[0]]);
+  });
+
+  it.each([
+    ['from_now_on', 1],
+    ['session', 0],
+  ])('follows a manual swap of it with scope %s', async (scope, expectedIndex) => {
+    const context = await createFixedPlan({ getContent: () => createSession('back_squat') });
+    await reportPain(context, KNEE_PAIN);
+    const { sessionId } = await startSession(context, (await findSession(context, '2027-01-04')).id);
+    const [exerciseId, replacementId] = safeSubstituteIds;
+
+    await swapExercise(context, { sessionId, exerciseId, replacementId, scope });
+
+    expect(await findExerciseIds(context, '2027-01-05')).toEqual([safeSubstituteIds[expectedIndex]]);
+    expect(await findExerciseIds(context, '2027-01-12')).toEqual(['back_squat']);
   });
 
   it('is not already in the session', async () => {

@@ -189,6 +189,22 @@ describe('swap', () => {
     expect(await listFirstExerciseIds(context)).toEqual(Array(3).fill('back_squat'));
   });
 
+  it('reaches a session that is discarded weeks after the swap', async () => {
+    const context = await createFixedPlan();
+    const { id: firstSessionId } = await findSession(context, '2027-01-04');
+    const [{ scopeKey }] = await swapExercise(context, { ...swap, sessionId: firstSessionId, scope: 'from_now_on' });
+    const secondSwap = { exerciseId: 'leg_press', replacementId: 'front_squat', scope: 'from_now_on' };
+    await swapExercise(context, { ...secondSwap, sessionId: firstSessionId });
+    context.clock.setDate('2027-02-01');
+    const { sessionId } = await startSession(context, (await findSession(context, '2027-02-01')).id);
+    await undoSwap(context, scopeKey);
+
+    await discardSession(context, sessionId);
+
+    expect(await evaluatePlan(context)).toEqual([]);
+    expect((await findSession(context, '2027-02-01')).prescription.exercises[0].exerciseId).toBe('back_squat');
+  });
+
   it('is reversed when its equipment is removed', async () => {
     const context = await createFixedPlan();
     await swapExercise(context, {
