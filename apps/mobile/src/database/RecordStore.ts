@@ -33,6 +33,10 @@ export class RecordStore implements Transaction {
     return (await this.options.table.list(entityType, filter)) as EntityRecord<Type>[];
   }
 
+  countRecords(entityType: EntityType, filter: RecordFilter = {}): Promise<number> {
+    return this.options.table.count(entityType, filter);
+  }
+
   async saveRecord<Type extends EntityType>(
     entityType: Type,
     fields: Unsaved<EntityRecord<Type>>,

@@ -1,4 +1,4 @@
-import { and, eq, gte, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gte, inArray, isNotNull, lte, sql, type SQL } from 'drizzle-orm';
 import type { SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 import { chunk } from '@/domain/collections';
 import { records } from './schema';
@@ -23,18 +23,17 @@ export class RecordTable {
   }
 
   async list(entityType: string, filter: RecordFilter): Promise<StoredRecord[]> {
-    const { goalId, sessionId, fromDate, toDate, includeDeleted } = filter;
-    if (goalId !== undefined) {
-      const rowsById = await this.loadGoalRows(entityType, goalId);
-      return [...rowsById.values()].filter((row) => matchesFilter(row, filter));
-    }
-    return this.select(
-      entityType,
-      sessionId === undefined ? undefined : eq(records.sessionId, sessionId),
-      fromDate === undefined ? undefined : gte(records.date, fromDate),
-      toDate === undefined ? undefined : lte(records.date, toDate),
-      includeDeleted ? undefined : eq(records.isDeleted, false),
-    );
+    if (filter.goalId === undefined || filter.field) return this.select(entityType, buildCondition(filter));
+    const rowsById = await this.loadGoalRows(entityType, filter.goalId);
+    return [...rowsById.values()].filter((row) => matchesFilter(row, filter));
+  }
+
+  async count(entityType: string, filter: RecordFilter): Promise<number> {
+    const [result] = await this.orm
+      .select({ rowCount: count() })
+      .from(records)
+      .where(and(eq(records.entityType, entityType), buildCondition(filter)));
+    return result?.rowCount ?? 0;
   }
 
   /** Stores `rows` exactly as given. A row's `goalId` must not change between versions. */
@@ -83,11 +82,11 @@ export class RecordTable {
   }
 
   // SQLite joins the bodies into one JSON array: one string crosses the native boundary and is parsed once.
-  private async select(entityType: string, ...conditions: (SQL | undefined)[]): Promise<StoredRecord[]> {
+  private async select(entityType: string, condition: SQL | undefined): Promise<StoredRecord[]> {
     const [result] = await this.orm
       .select({ bodies: sql<string | null>`group_concat(${records.body})` })
       .from(records)
-      .where(and(eq(records.entityType, entityType), ...conditions));
+      .where(and(eq(records.entityType, entityType), condition));
     return JSON.parse(`[${result?.bodies ?? ''}]`) as StoredRecord[];
   }
 }
@@ -95,6 +94,22 @@ export class RecordTable {
 /** In an entity type that only a newer app knows, an indexed field can hold a value that SQLite would refuse. */
 function toIndexValue(value: unknown): string | null {
   return typeof value === 'string' ? value : null;
+}
+
+function buildFieldCondition({ path, value }: NonNullable<RecordFilter['field']>): SQL {
+  const fieldValue = sql`json_extract(${records.body}, ${`$.${path}`})`;
+  return value === undefined ? isNotNull(fieldValue) : eq(fieldValue, value);
+}
+
+function buildCondition({ goalId, sessionId, fromDate, toDate, field, includeDeleted }: RecordFilter): SQL | undefined {
+  return and(
+    goalId === undefined ? undefined : eq(records.goalId, goalId),
+    sessionId === undefined ? undefined : eq(records.sessionId, sessionId),
+    fromDate === undefined ? undefined : gte(records.date, fromDate),
+    toDate === undefined ? undefined : lte(records.date, toDate),
+    includeDeleted ? undefined : eq(records.isDeleted, false),
+    field && buildFieldCondition(field),
+  );
 }
 
 function matchesFilter(row: StoredRecord, { sessionId, fromDate, toDate, includeDeleted }: RecordFilter): boolean {

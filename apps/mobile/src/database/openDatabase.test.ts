@@ -74,6 +74,38 @@ describe('listing records', () => {
   });
 });
 
+describe('filtering by a field', () => {
+  const poundRow = { ...row, id: 'b', weight: { value: 160, unit: 'lb' } };
+
+  it('lists the rows with the value at a nested path', async () => {
+    const { database } = await createTestContext();
+    await saveRow(database, row);
+    await saveRow(database, poundRow);
+
+    const actual = await database.listRecords('bodyWeight', { field: { path: 'weight.unit', value: 'lb' } });
+
+    expect(actual).toMatchObject([poundRow]);
+  });
+
+  it('leaves out a row whose field is null', async () => {
+    const { database } = await createTestContext();
+    await saveRow(database, row);
+
+    expect(await database.listRecords('bodyWeight', { field: { path: 'deletedAt' } })).toEqual([]);
+  });
+});
+
+describe('counting records', () => {
+  it('leaves out deleted rows', async () => {
+    const { database } = await createTestContext();
+    await saveRow(database, row);
+    await saveRow(database, { ...row, id: 'b' });
+    await database.runTransaction((transaction) => transaction.deleteRecord('bodyWeight', 'a'));
+
+    expect(await database.countRecords('bodyWeight')).toBe(1);
+  });
+});
+
 describe('a transaction', () => {
   it('leaves no row, in SQLite or in the cache, when it throws', async () => {
     const { database } = await createTestContext();

@@ -50,6 +50,7 @@ export async function openDatabase(
     runSyncTransaction: (work) => runTransaction('remote', (store) => work(new SyncTables(options, store))),
     getRecord: (entityType, id) => mutex.runExclusive(() => reader.getRecord(entityType, id)),
     listRecords: (entityType, filter) => mutex.runExclusive(() => reader.listRecords(entityType, filter)),
+    countRecords: (entityType, filter) => mutex.runExclusive(() => reader.countRecords(entityType, filter)),
     getLocalValue: <Value>(key: string) => mutex.runExclusive(() => reader.getLocalValue<Value>(key)),
     close: () => mutex.runExclusive(() => connection.close()),
   };

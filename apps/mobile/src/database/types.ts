@@ -17,6 +17,11 @@ export interface RecordFilter {
   /** Inclusive bounds on the row's `date`. */
   fromDate?: CalendarDate;
   toDate?: CalendarDate;
+  /**
+   * Keeps the rows that have a value at `path`, such as `prescription.titleCode`, equal to `value` if that is given.
+   * It is not indexed, but SQLite scans rows much faster than the app parses them.
+   */
+  field?: { path: string; value?: string };
   includeDeleted?: boolean;
 }
 
@@ -26,6 +31,8 @@ export interface RecordReader {
   getRecord<Type extends EntityType>(entityType: Type, id: string): Promise<EntityRecord<Type> | null>;
   /** Returns the matching rows in no particular order. */
   listRecords<Type extends EntityType>(entityType: Type, filter?: RecordFilter): Promise<EntityRecord<Type>[]>;
+  /** Counts the matching rows without parsing them. */
+  countRecords(entityType: EntityType, filter?: RecordFilter): Promise<number>;
   getLocalValue<Value>(key: string): Promise<Value | null>;
 }
 

@@ -17,6 +17,10 @@ export function trackDependencies(query: Query, reader: RecordReader): RecordRea
       dependencies.add(entityType);
       return reader.listRecords(entityType, filter);
     },
+    countRecords(entityType, filter) {
+      dependencies.add(entityType);
+      return reader.countRecords(entityType, filter);
+    },
     getLocalValue(key) {
       dependencies.add(key);
       return reader.getLocalValue(key);

@@ -12,7 +12,7 @@ export interface TrainingStreak {
   longestLength: number;
 }
 
-type DatedSession = Pick<PlanSession, 'date' | 'status'>;
+export type DatedSession = Pick<PlanSession, 'date' | 'status'>;
 
 export function isPerformed({ status }: DatedSession): boolean {
   return status === 'done' || status === 'emergency';

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Column,
@@ -23,7 +23,7 @@ import { useTrainingText } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
 import { useLocalQuery } from '@/providers/useLocalQuery';
 import { spacing } from '@/theme';
-import { loadHistory, type HistoryItem } from './queries';
+import { HISTORY_PAGE_SIZE, loadHistory, type HistoryItem } from './queries';
 
 function HistoryRow({ item: { log, checkIn, sets } }: { item: HistoryItem }): ReactElement {
   const { t } = useTranslation('progress');
@@ -44,12 +44,13 @@ export function HistoryScreen(): ReactElement {
   const { t } = useTranslation(['progress', 'training']);
   const format = useFormat();
   const contentPadding = useContentPadding();
-  const query = useLocalQuery(['history'], loadHistory);
-  const items = query.data ?? [];
+  const [minimumCount, setMinimumCount] = useState(HISTORY_PAGE_SIZE);
+  const query = useLocalQuery(['history', minimumCount], (context) => loadHistory(context, minimumCount));
+  const { items, totalCount } = query.data ?? { items: [], totalCount: 0 };
   const header = (
     <NavigationHeader
       title={t('history.title')}
-      subtitle={items.length > 0 ? t('training:sessionCount', { count: items.length }) : undefined}
+      subtitle={items.length > 0 ? t('training:sessionCount', { count: totalCount }) : undefined}
     />
   );
 
@@ -75,6 +76,7 @@ export function HistoryScreen(): ReactElement {
         data={[...groupBy(items, ({ log }) => log.date.slice(0, 7))]}
         keyExtractor={([month]) => month}
         contentContainerStyle={contentPadding}
+        onEndReached={() => items.length < totalCount && setMinimumCount(items.length + HISTORY_PAGE_SIZE)}
         renderItem={({ item: [month, monthItems] }) => (
           <Column style={{ paddingBottom: spacing.md }}>
             <SectionHeader title={format.date(`${month}-01`, 'monthYear')} />

@@ -8,7 +8,7 @@ import {
   loadCelebration,
   recordAchievements,
 } from './achievements';
-import { loadStreakLength } from './streakQueries';
+import { loadStreakLength, loadTrainingDays } from './streakQueries';
 
 const entityTypes = new Set(ACHIEVEMENT_ENTITY_TYPES);
 let context;
@@ -82,6 +82,27 @@ describe('loadBadges', () => {
     );
 
     expect(actual).toMatchObject({ earnedAt: null, value: 2 });
+  });
+});
+
+describe('loadTrainingDays with cached earlier goals', () => {
+  beforeEach(async () => {
+    await performSessions(0, 1);
+    context.clock.setDate('2027-01-06');
+    await createTestPlan(context, { weekdays: [3, 5] });
+    await recordChange();
+  });
+
+  it('includes the days of an earlier goal', async () => {
+    expect((await loadTrainingDays(toQueryContext(context))).get(sessions[0].date)).toBe('trained');
+  });
+
+  it('follows a later change to an earlier goal', async () => {
+    const [log] = await context.database.listRecords('sessionLog');
+
+    await context.database.runTransaction((transaction) => transaction.deleteRecord('sessionLog', log.id));
+
+    expect((await loadTrainingDays(toQueryContext(context))).get(sessions[0].date)).toBe('missed');
   });
 });
 

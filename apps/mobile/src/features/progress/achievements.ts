@@ -1,10 +1,18 @@
-import { toQueryContext, type CommandContext, type EntityType, type QueryContext, type Transaction } from '@/database';
+import type { LoggedSet } from '@/api/schema.gen';
+import {
+  toQueryContext,
+  type CommandContext,
+  type EntityType,
+  type QueryContext,
+  type RecordFilter,
+  type Transaction,
+} from '@/database';
 import { BADGES, type BadgeCode, type BadgeDefinition, type BadgeMeasure } from '@/domain/progress/badges';
 import { countPersonalRecords, sumLiftedKilograms, sumRunMeters } from '@/domain/progress/trainingStatistics';
 import { createNaturalId } from '@/domain/recordId';
 import { loadCurrentGoal, loadPlan } from '@/features/training/queries';
-import { loadFinishedSessions, loadLevel } from './queries';
-import { calculateInheritedDates, INHERITED_STREAK_KEY, loadStreakLength, type InheritedStreak } from './streakQueries';
+import { FINISHED_SESSION_FILTER, loadLevel } from './queries';
+import { cacheEarlierGoals, INHERITED_STREAK_KEY, loadStreakLength, type InheritedStreak } from './streakQueries';
 
 const CELEBRATION_KEY = 'celebration';
 const KNOWN_LEVEL_KEY = 'knownLevel';
@@ -35,44 +43,45 @@ interface MeasureSource {
   load: (context: QueryContext) => Promise<number>;
 }
 
-function countRecordsOf(entityType: EntityType): MeasureSource {
-  return { triggers: [entityType], load: async ({ reader }) => (await reader.listRecords(entityType)).length };
+function countRecordsOf(entityType: EntityType, filter?: RecordFilter): MeasureSource {
+  return { triggers: [entityType], load: ({ reader }) => reader.countRecords(entityType, filter) };
 }
 
-function measureSetsWith(calculateValue: typeof sumRunMeters): MeasureSource {
+/** Reads only the sets that have `fieldName`, since a badge that stays locked is measured after every session. */
+function measureSetsWith(calculateValue: typeof sumRunMeters, fieldName: keyof LoggedSet): MeasureSource {
   return {
     triggers: ['sessionLog'],
-    load: async ({ reader }) => calculateValue(await reader.listRecords('loggedSet')),
+    load: async ({ reader }) => calculateValue(await reader.listRecords('loggedSet', { field: { path: fieldName } })),
   };
 }
 
 const MEASURE_SOURCES: Record<BadgeMeasure, MeasureSource> = {
-  sessions: { triggers: ['sessionLog'], load: async ({ reader }) => (await loadFinishedSessions(reader)).length },
+  sessions: countRecordsOf('sessionLog', FINISHED_SESSION_FILTER),
   streakDays: { triggers: ['sessionLog'], load: async (context) => loadStreakLength(context, await loadPlan(context)) },
   checkIns: countRecordsOf('checkIn'),
   level: { triggers: ['sessionLog', 'checkIn'], load: async (context) => (await loadLevel(context)).level },
-  liftedKilograms: measureSetsWith(sumLiftedKilograms),
-  personalRecords: measureSetsWith(countPersonalRecords),
-  runMeters: measureSetsWith(sumRunMeters),
+  liftedKilograms: measureSetsWith(sumLiftedKilograms, 'load'),
+  personalRecords: measureSetsWith(countPersonalRecords, 'load'),
+  runMeters: measureSetsWith(sumRunMeters, 'distanceMeters'),
   emergencySessions: {
     triggers: ['sessionLog'],
-    load: async ({ reader }) =>
-      (await loadFinishedSessions(reader)).filter(({ prescription }) => prescription.titleCode === 'emergency').length,
+    async load({ reader }) {
+      const logs = await reader.listRecords('sessionLog', {
+        field: { path: 'prescription.titleCode', value: 'emergency' },
+      });
+      return logs.filter(({ finishedAt }) => finishedAt).length;
+    },
   },
   morningChecks: countRecordsOf('morningCheck'),
   habitCompletions: countRecordsOf('habitCompletion'),
   foodLogDays: {
     triggers: ['meal', 'eatenFood'],
     async load({ reader }) {
-      const eatenMeals = (await reader.listRecords('meal')).filter(({ eatenAt }) => eatenAt);
+      const eatenMeals = await reader.listRecords('meal', { field: { path: 'eatenAt' } });
       return new Set([...eatenMeals, ...(await reader.listRecords('eatenFood'))].map(({ date }) => date)).size;
     },
   },
-  completedGoals: {
-    triggers: ['goal'],
-    load: async ({ reader }) =>
-      (await reader.listRecords('goal')).filter(({ status }) => status === 'completed').length,
-  },
+  completedGoals: countRecordsOf('goal', { field: { path: 'status', value: 'completed' } }),
 };
 
 export const ACHIEVEMENT_ENTITY_TYPES = Object.values(MEASURE_SOURCES).flatMap(({ triggers }) => triggers);
@@ -140,8 +149,7 @@ async function updateInheritedStreak(
   const cached = await transaction.getLocalValue<InheritedStreak>(INHERITED_STREAK_KEY);
   const isAffected = change.entityTypes.has('goal') || (change.hasPulledRows && change.entityTypes.has('sessionLog'));
   if (!goal || (cached?.goalId === goal.id && !isAffected)) return;
-  const streak: InheritedStreak = { goalId: goal.id, dates: await calculateInheritedDates(context) };
-  await transaction.setLocalValue(INHERITED_STREAK_KEY, streak);
+  await cacheEarlierGoals(transaction, context, goal.id);
 }
 
 /**

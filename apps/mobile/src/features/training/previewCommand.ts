@@ -24,6 +24,7 @@ function nestDatabase(database: Database, transaction: Transaction): Database {
     ...database,
     getRecord: (entityType, id) => transaction.getRecord(entityType, id),
     listRecords: (entityType, filter) => transaction.listRecords(entityType, filter),
+    countRecords: (entityType, filter) => transaction.countRecords(entityType, filter),
     getLocalValue: (key) => transaction.getLocalValue(key),
     runTransaction: (work) => work(transaction),
   };
