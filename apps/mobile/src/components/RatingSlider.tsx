@@ -3,14 +3,13 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { clamp } from '@/domain/collections';
+import { MAX_RATING, MIN_RATING } from '@/domain/rating';
 import { createStyles, MIN_TOUCH_SIZE, radius, useTheme, type Tone } from '@/theme';
 import { playSelectionHaptic } from './haptics';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-const MIN_RATING = 1;
-const MAX_RATING = 10;
 const THUMB_SIZE = 28;
 const DRAG_THRESHOLD = 6;
 

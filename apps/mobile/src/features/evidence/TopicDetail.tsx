@@ -4,7 +4,18 @@ import { Linking, StyleSheet } from 'react-native';
 import type { EvidenceTopic } from '@/api/schema.gen';
 import type { EvidenceSource } from '@/catalog/evidence/sources';
 import { EVIDENCE_TOPICS, listTopicSources } from '@/catalog/evidence/topics';
-import { Button, Card, Column, LinkButton, ListCard, Notice, PageTitle, Row, SectionHeader, Text } from '@/components';
+import {
+  Button,
+  Column,
+  DetailCard,
+  LinkButton,
+  ListCard,
+  Notice,
+  PageTitle,
+  Row,
+  SectionHeader,
+  Text,
+} from '@/components';
 import { useFormat } from '@/i18n/useFormat';
 import { showToast } from '@/store/toastStore';
 import { spacing } from '@/theme';
@@ -42,22 +53,13 @@ export function TopicDetail({ topic }: { topic: EvidenceTopic }): ReactElement {
   return (
     <>
       <PageTitle title={title} />
-      <Card>
-        <Text role="heading" variant="label" color="secondary">
-          {t('rule')}
-        </Text>
+      <DetailCard title={t('rule')}>
         <Text>{rule}</Text>
-      </Card>
-      <Card>
-        <Row justify="space-between" isWrapping>
-          <Text role="heading" variant="label" color="secondary">
-            {t('research')}
-          </Text>
-          <StrengthPill strength={EVIDENCE_TOPICS[topic].strength} />
-        </Row>
+      </DetailCard>
+      <DetailCard title={t('research')} accessory={<StrengthPill strength={EVIDENCE_TOPICS[topic].strength} />}>
         <Text>{research}</Text>
         <Notice icon="alert-circle" tone="effort" title={t('limits')} message={limits} />
-      </Card>
+      </DetailCard>
       <SectionHeader title={t('sources')} />
       <ListCard>
         {listTopicSources(topic).map((source) => (

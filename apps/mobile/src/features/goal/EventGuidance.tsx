@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { GoalEvent, RaceDistance } from '@/api/schema.gen';
 import { getExercise } from '@/catalog/exercises';
-import { Card, ListCard, ListRow, Notice, SectionHeader, Text } from '@/components';
+import { Card, ListCard, ListRow, Notice, SectionHeader, StatisticRow, Text } from '@/components';
 import type { PlanView } from '@/domain/adaptation/planView';
 import { planAttempts } from '@/domain/plan/goalEvent';
 import { predictRaceSeconds, RACE_METERS } from '@/domain/plan/running/paces';
-import { StatisticRow } from '@/features/plan/StatisticRow';
 import { ExerciseRow } from '@/features/session/ExerciseList';
 import { joinDetails, useTrainingText } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';

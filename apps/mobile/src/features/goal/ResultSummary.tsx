@@ -14,12 +14,12 @@ import {
   Notice,
   Screen,
   SectionHeader,
+  StatisticRow,
   Text,
 } from '@/components';
 import { predictRaceSeconds, RACE_METERS } from '@/domain/plan/running/paces';
 import { type Change, ChangeRow } from '@/features/plan/ChangeRow';
 import { PhaseChart } from '@/features/plan/PhaseChart';
-import { StatisticRow } from '@/features/plan/StatisticRow';
 import { joinDetails, useTrainingText } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
 import { spacing } from '@/theme';

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, LinkButton, Notice, ProgressBar, Row, Sheet, Text } from '@/components';
@@ -10,6 +9,7 @@ import {
   type Readiness,
   type ReadinessFactor,
 } from '@/domain/readiness/readiness';
+import { openEvidence } from '@/features/evidence/openEvidence';
 import { useFormat } from '@/i18n/useFormat';
 import { chartColors } from '@/theme';
 import { BAND_STYLES } from './healthStyles';
@@ -58,9 +58,9 @@ export function ReadinessSheet({ readiness, onRate, onClose }: ReadinessSheetPro
   const { score, band, factors, missingInputs } = readiness;
   const limits = { lower: LOW_READINESS_LIMIT, upper: REDUCED_READINESS_LIMIT, cutPercent: READINESS_CUT_PERCENT };
 
-  function openEvidence(): void {
+  function leaveForEvidence(): void {
     onClose();
-    router.push({ pathname: '/evidence', params: { topic: 'readiness' } });
+    openEvidence('readiness');
   }
 
   return (
@@ -93,7 +93,7 @@ export function ReadinessSheet({ readiness, onRate, onClose }: ReadinessSheetPro
         <Text variant="caption" color="secondary">
           {t('readiness.evidenceNote')}
         </Text>
-        <LinkButton label={t('readiness.evidenceLink')} icon="chevron-forward" onPress={openEvidence} />
+        <LinkButton label={t('readiness.evidenceLink')} icon="chevron-forward" onPress={leaveForEvidence} />
       </Column>
       <Button label={t('morningCheck.update')} variant="secondary" onPress={onRate} />
     </Sheet>

@@ -2,7 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Adjustment } from '@/api/schema.gen';
-import { Card, Column, Divider, IconButton, ListCard, Notice, Row, SectionHeader, Text } from '@/components';
+import {
+  Card,
+  Column,
+  Divider,
+  IconButton,
+  ListCard,
+  Notice,
+  Row,
+  SectionHeader,
+  type Statistic,
+  StatisticRow,
+  Text,
+} from '@/components';
 import type { PlanWeek } from '@/domain/adaptation/planView';
 import { sumBy } from '@/domain/collections';
 import { estimateSessionMinutes } from '@/domain/plan/sessionDuration';
@@ -15,7 +27,6 @@ import { useLocalQuery } from '@/providers/useLocalQuery';
 import { openWeekLog } from './navigation';
 import { loadPerformedSets } from './queries';
 import { SessionRow } from './SessionRow';
-import { type Statistic, StatisticRow } from './StatisticRow';
 
 interface WeekSectionProps {
   week: PlanWeek;

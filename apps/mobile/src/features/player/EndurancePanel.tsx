@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SessionLog } from '@/api/schema.gen';
-import { Button, Column, DividedList, ListRow, Notice, playSuccessHaptic, Text } from '@/components';
+import { Button, Column, Notice, playSuccessHaptic } from '@/components';
 import type { EnduranceStep } from '@/domain/session/sessionSteps';
+import { EnduranceStepList } from '@/features/training/EnduranceStepList';
 import { logSet } from '@/features/training/commands';
 import { joinDetails, useTrainingText } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
@@ -91,16 +92,7 @@ export function EndurancePanel({
   return (
     <Column>
       {stopwatchStartTime !== null && <Stopwatch block={block} startTime={stopwatchStartTime} onStop={stopStopwatch} />}
-      <DividedList>
-        {text.enduranceSteps(block).map(({ label, amount, guidance }) => (
-          <ListRow
-            key={label}
-            title={label}
-            subtitle={guidance}
-            trailing={<Text variant="bodyStrong">{amount}</Text>}
-          />
-        ))}
-      </DividedList>
+      <EnduranceStepList block={block} />
       {renderEntry()}
     </Column>
   );

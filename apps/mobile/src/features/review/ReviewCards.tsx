@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReviewNutrition, ReviewRatings } from '@/api/schema.gen';
-import { Meter, Text } from '@/components';
+import { DetailCard, Meter, Text } from '@/components';
 import { ENERGY_TOLERANCE, MIN_PROTEIN_SHARE } from '@/domain/nutrition/adherence';
-import { DetailCard } from '@/features/adjustments/detail/DetailCard';
+import { MAX_RATING } from '@/domain/rating';
 import { useFormat } from '@/i18n/useFormat';
 import { chartColors } from '@/theme';
 
-const MAX_RATING = 10;
 const RATING_COLORS = [
   ['effort', chartColors.adjusted],
   ['pain', chartColors.heart],

@@ -1,10 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ReviewSession, ReviewSummary, ReviewVolume } from '@/api/schema.gen';
-import { Column, Divider, Meter, Pill, ProgressBar, Row, Text, Touchable } from '@/components';
-import { DetailCard } from '@/features/adjustments/detail/DetailCard';
+import { Column, DetailCard, Divider, Meter, Pill, ProgressBar, Row, Text, Touchable } from '@/components';
 import { EffortPill } from '@/features/plan/EffortPill';
+import { openSession } from '@/features/plan/navigation';
 import { joinDetails } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
 import { chartColors, MIN_TOUCH_SIZE } from '@/theme';
@@ -21,10 +20,7 @@ function SessionBar({ session }: { session: ReviewSession }): ReactElement {
   const measure = planned.minutes > 0 ? 'minutes' : 'setCount';
   const isAdded = planned[measure] === 0;
   return (
-    <Touchable
-      style={{ minHeight: MIN_TOUCH_SIZE }}
-      onPress={() => router.push({ pathname: '/session/[sessionId]', params: { sessionId } })}
-    >
+    <Touchable style={{ minHeight: MIN_TOUCH_SIZE }} onPress={() => openSession(sessionId)}>
       <Column gap="xs">
         <Row>
           <Column gap="none" isFlexible>

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { EnduranceBlock, EnduranceIntervals } from '@/api/schema.gen';
-import { Card, DividedList, ListRow, Row, Text } from '@/components';
+import { Card, Row, Text } from '@/components';
+import { EnduranceStepList } from '@/features/training/EnduranceStepList';
 import { joinDetails, useTrainingText } from '@/features/training/trainingText';
 import { chartColors } from '@/theme';
 
@@ -22,20 +23,7 @@ export function EnduranceCard({ block, baseline }: { block: EnduranceBlock; base
   return (
     <Card>
       {block.intervals && <IntervalProfile intervals={block.intervals} />}
-      <DividedList>
-        {text.enduranceSteps(block).map(({ label, amount, guidance }) => (
-          <ListRow
-            key={label}
-            title={label}
-            subtitle={guidance}
-            trailing={
-              <Text variant="bodyStrong" isTabular>
-                {amount}
-              </Text>
-            }
-          />
-        ))}
-      </DividedList>
+      <EnduranceStepList block={block} />
       {change ? (
         <Text variant="captionStrong" color="effort">
           {change}

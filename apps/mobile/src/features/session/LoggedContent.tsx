@@ -5,6 +5,7 @@ import type { CheckIn } from '@/api/schema.gen';
 import { Button, Card, ListCard, Meter, Pill, Row, SectionHeader, Text } from '@/components';
 import { listExerciseIds } from '@/domain/adaptation/substitutes';
 import { isPerformedSet } from '@/domain/adaptation/TrainingHistory';
+import { MAX_RATING } from '@/domain/rating';
 import { openCheckIn, openPlayer } from '@/features/plan/navigation';
 import type { SessionDetail } from '@/features/training/queries';
 import { useTrainingText } from '@/features/training/trainingText';
@@ -12,7 +13,6 @@ import { useTheme } from '@/theme';
 
 import { ExerciseRow } from './ExerciseList';
 
-const MAX_RATING = 10;
 const RATINGS = [
   { key: 'effort', tone: 'effort' },
   { key: 'pain', tone: 'health' },

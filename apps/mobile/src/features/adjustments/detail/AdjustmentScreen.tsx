@@ -3,7 +3,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Adjustment, EvidenceTopic } from '@/api/schema.gen';
 import { EVIDENCE_TOPICS } from '@/catalog/evidence/topics';
-import { Column, EmptyState, LinkButton, NavigationHeader, PageTitle, QueryView, Screen, Text } from '@/components';
+import {
+  Column,
+  DetailCard,
+  EmptyState,
+  LinkButton,
+  NavigationHeader,
+  PageTitle,
+  QueryView,
+  Screen,
+  Text,
+} from '@/components';
 import type { QueryContext } from '@/database';
 import type { LogEntry, PlanSession } from '@/domain/adaptation/planView';
 import { AskCoachButton } from '@/features/coach/AskCoachButton';
@@ -18,7 +28,6 @@ import { formatCreationTime } from '../logText';
 import { ShareLogButton } from '../ShareLogButton';
 import { CauseCard } from './CauseCard';
 import { ChangesCard } from './ChangesCard';
-import { DetailCard } from './DetailCard';
 import { UndoButton } from './UndoButton';
 
 interface EntryDetail extends LogEntry {

@@ -1,20 +1,19 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Adjustment, AdjustmentRule, EvidenceTopic } from '@/api/schema.gen';
-import { Column, Icon, Meter, Row, Text, Touchable } from '@/components';
+import { Column, DetailCard, Icon, Meter, Row, Text, Touchable } from '@/components';
 import type { PlanSession } from '@/domain/adaptation/planView';
 import type { ReadinessFactor } from '@/domain/readiness/readiness';
 import { describeTopic, formatRuleFigures } from '@/features/evidence/describeTopic';
 import { useHealthText } from '@/features/health/healthText';
+import { openSession } from '@/features/plan/navigation';
 import { joinDetails } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
 import { radius, spacing, useTheme, type Tone } from '@/theme';
 import { getAdjustmentStyle } from '../ruleStyle';
 import { listCauseDetails, listCauseEvents, type CauseEvent } from '../wording/causes';
 import { createWordingContext, type WordingContext } from '../wording/context';
-import { DetailCard } from './DetailCard';
 
 /** The rules that the evidence screen already states. */
 const TOPIC_BY_RULE = {
@@ -42,7 +41,7 @@ function CauseTile({ event, tone }: { event: CauseEvent; tone: Tone }): ReactEle
   return (
     <Container
       style={[styles.tile, { backgroundColor: useTheme().tones[tone].tint }]}
-      onPress={sessionId ? () => router.push({ pathname: '/session/[sessionId]', params: { sessionId } }) : undefined}
+      onPress={sessionId ? () => openSession(sessionId) : undefined}
     >
       <Row justify="space-between">
         <Text variant="caption" color="secondary">

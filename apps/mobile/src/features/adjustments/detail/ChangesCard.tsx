@@ -2,14 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Adjustment, VolumeComparison } from '@/api/schema.gen';
-import { Column, LinkButton, ProgressBar, Row, Text } from '@/components';
+import { Column, DetailCard, LinkButton, ProgressBar, Row, Text } from '@/components';
 import type { PlanSession } from '@/domain/adaptation/planView';
 import { useFormat } from '@/i18n/useFormat';
 import { chartColors, spacing } from '@/theme';
 import { listLoadLines, listSessionChanges, type ChangeLine, type SessionChanges } from '../wording/changeList';
 import { compareVolumes, type Comparison } from '../wording/changes';
 import { createWordingContext } from '../wording/context';
-import { DetailCard } from './DetailCard';
 
 /** A swap for the rest of the plan can change a hundred sessions. */
 const COLLAPSED_SESSION_COUNT = 7;

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Card, Row, Text } from '@/components';
+import { Card } from './Card';
+import { Row } from './Layout';
+import { Text } from './Text';
 
 interface DetailCardProps {
   title: string;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Column, Row, Text } from '@/components';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
 
 export interface Statistic {
   label: string;
