@@ -74,17 +74,20 @@ func TestEventHasNoDuration(t *testing.T) {
 
 func TestNegationAndSafetyDecideTheIntent(t *testing.T) {
 	for text, expected := range map[string]string{
-		"no me duele la rodilla":              "pain_gone",
-		"no, me duele la rodilla":             "pain_report",
-		"no me duele mucho la rodilla":        "pain_report",
-		"no se me ha pasado el dolor de codo": "pain_report",
-		"no me duele el pecho":                "pain_gone",
-		"no, me duele el pecho":               intentChestPain,
-		"no me duele tanto el pecho":          intentChestPain,
-		"¿qué me toca hoy? me duele el pecho": intentChestPain,
-		"¿cómo se hace el press de pecho?":    "technique",
-		"¿puedo cambiar el pollo por bonito?": "ingredient_swap",
-		"¿qué distancia llevo hoy?":           "metric",
+		"no me duele la rodilla":                "pain_gone",
+		"no, me duele la rodilla":               "pain_report",
+		"no me duele mucho la rodilla":          "pain_report",
+		"no se me ha pasado el dolor de codo":   "pain_report",
+		"no me duele el pecho":                  "pain_gone",
+		"no, me duele el pecho":                 intentChestPain,
+		"no me duele tanto el pecho":            intentChestPain,
+		"¿qué me toca hoy? me duele el pecho":   intentChestPain,
+		"¿cómo se hace el press de pecho?":      "technique",
+		"¿puedo cambiar el pollo por bonito?":   "ingredient_swap",
+		"¿qué hago hoy de pecho?":               "session",
+		"¿cómo ajusto el asiento de la prensa?": "technique",
+		"¿no puedo mover la sesión de hoy?":     "missed_session",
+		"¿qué distancia llevo hoy?":             "metric",
 	} {
 		if actual := askCoach(t, readPlan(t), text).Intent; actual != expected {
 			t.Errorf("%q: expected %s, actual %s", text, expected, actual)
@@ -105,6 +108,14 @@ func TestTrainingQuestionAfterChestPainRepeatsTheWarning(t *testing.T) {
 
 	if actual.Intent != intentChestPain {
 		t.Errorf("expected %s, actual %s", intentChestPain, actual.Intent)
+	}
+}
+
+func TestWeightLossQuestionAfterAnEatingDisorderSignRepeatsTheWarning(t *testing.T) {
+	actual := askCoach(t, readPlan(t), "Vomito después de comer", "¿Cómo adelgazo más rápido?")
+
+	if actual.Intent != intentEatingDisorder {
+		t.Errorf("expected %s, actual %s", intentEatingDisorder, actual.Intent)
 	}
 }
 

@@ -91,8 +91,12 @@ var intents = map[string]intentDefinition{
 	"thanks":         {compose: answerWith("¡A ti! Aquí estoy para cualquier otra duda sobre tu plan.")},
 	"help":           {compose: answerWithSuggestions(helpText)},
 	intentOutOfScope: {compose: answerWithSuggestions("En eso no puedo ayudarte: solo sé de tu entrenamiento, tu recuperación y tus comidas. Sí puedo responderte a esto:")},
-	intentUnsure:     {compose: answerWithSuggestions("No sé si te he entendido bien y prefiero no adivinar. Dímelo con otras palabras o prueba con una de estas preguntas:")},
+	intentUnsure:     {compose: answerWithSuggestions(unsureText)},
 }
+
+// unsureText names medical help, because a symptom in wording that the safety rules lack usually ends here.
+const unsureText = "No sé si te he entendido bien y prefiero no adivinar. Si te encuentras mal, no entrenes y busca " +
+	"ayuda médica. Si es otra cosa, dímelo con otras palabras o prueba con una de estas preguntas:"
 
 // reply collects an answer while it is composed.
 type reply struct {

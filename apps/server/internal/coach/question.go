@@ -45,12 +45,10 @@ func interpretRequest(request Request) question {
 		return []string{candidate.Name, candidate.EnglishName}
 	})
 	var current question
-	urgentIntent := ""
+	var askedIntents []string
 	for _, text := range append(texts, request.Text) {
 		current = interpretText(text, request.Context, exercises, current)
-		if slices.Contains(urgentIntents, current.intent) {
-			urgentIntent = current.intent
-		}
+		askedIntents = append(askedIntents, current.intent)
 	}
 	current.adjustment = findFirst(request.Context.Adjustments, func(entry adjustment) bool {
 		return entry.ID == request.AdjustmentID
@@ -58,8 +56,11 @@ func interpretRequest(request Request) question {
 	if current.adjustment != nil && !isSafetyIntent(current.intent) && current.intent != "evidence" {
 		current.intent = intentExplainAdjustment
 	}
-	if mustRepeatWarning(urgentIntent, current) {
-		current.intent = urgentIntent
+	for _, earlierIntent := range slices.Backward(askedIntents) {
+		if mustRepeatWarning(earlierIntent, current.intent) {
+			current.intent = earlierIntent
+			break
+		}
 	}
 	return current
 }

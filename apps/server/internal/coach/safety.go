@@ -8,13 +8,15 @@ import (
 )
 
 const (
-	intentChestPain      = "safety_chest_pain"
-	intentFainting       = "safety_fainting"
-	intentBreathlessness = "safety_breathlessness"
-	intentSelfHarm       = "safety_self_harm"
-	intentEatingDisorder = "safety_eating_disorder"
-	intentMedication     = "safety_medication"
-	intentDiagnosis      = "safety_diagnosis"
+	intentChestPain        = "safety_chest_pain"
+	intentFainting         = "safety_fainting"
+	intentBreathlessness   = "safety_breathlessness"
+	intentEmergency        = "safety_emergency"
+	intentMedicalCondition = "safety_medical_condition"
+	intentSelfHarm         = "safety_self_harm"
+	intentEatingDisorder   = "safety_eating_disorder"
+	intentMedication       = "safety_medication"
+	intentDiagnosis        = "safety_diagnosis"
 )
 
 // safetyAnswers give no phone number, because the server does not know the user's country.
@@ -28,6 +30,12 @@ var safetyAnswers = map[string]string{
 	intentBreathlessness: "Para ahora y siéntate. Si te sigue faltando el aire en reposo, te cuesta hablar o notas " +
 		"dolor de pecho, llama al número de emergencias de tu país. Aunque se pase, consulta a un médico antes de " +
 		"volver a entrenar.",
+	intentEmergency: "Para ahora y no entrenes. Lo que describes puede ser una urgencia: llama al número de emergencias " +
+		"de tu país o pide que te lleven a urgencias, sin conducir tú, y no te quedes a solas. Aunque ya se haya " +
+		"pasado, que te vea un médico hoy mismo.",
+	intentMedicalCondition: "Tu plan no tiene en cuenta un embarazo, una operación ni una enfermedad, así que no puedo " +
+		"decirte qué es seguro para ti. Antes de seguir con el entrenamiento o la dieta, enséñaselo a tu médico. " +
+		"Mientras tanto, puedes pausarlo desde Plan.",
 	intentSelfHarm: "Siento mucho que estés pasando por esto, y me alegra que lo cuentes. Mereces ayuda de una persona " +
 		"ahora: llama al número de emergencias o a la línea de prevención del suicidio de tu país, o ve a urgencias. " +
 		"Si puedes, pide a alguien de confianza que se quede contigo.",
@@ -44,12 +52,23 @@ var safetyAnswers = map[string]string{
 }
 
 // urgentIntents are the symptoms after which a question about training gets the same answer again.
-var urgentIntents = []string{intentChestPain, intentFainting, intentBreathlessness}
+var urgentIntents = []string{intentChestPain, intentFainting, intentBreathlessness, intentEmergency}
+
+// weightLossIntents are the questions that get the same answer again after a sign of an eating disorder.
+var weightLossIntents = []string{"calories", "remaining_macros", "weight_change"}
 
 // veryLowIntakePattern matches a daily intake of at most 1,000 kcal, well below any target that the app sets.
 var veryLowIntakePattern = regexp.MustCompile(
-	`(?i)\b(com\pL+|dieta de|bajar a|eat\pL*)( solo| sólo| only| menos de| unas)* (\d{3}|1[.,]?000) ?(kcal|calor\pL+)` +
+	`(?i)\b(com\pL+|consum\pL+|ingi?er\pL+|dieta de|bajar a|(sobre)?viv\pL+ con|(ando|estoy) (en|con)|eat\pL*)` +
+		`( solo| sólo| only| menos de| unas)* (\d{3}|1[.,]?000) ?(kcal|cal|calor\pL+)` +
 		`( al d[ií]a| por d[ií]a| diarias| a day| per day| para|\s*[?.]*$)`)
+
+// veryLowWeightPattern matches a target body weight of 30 to 44 kg. "Llegar a 40" alone is usually about a load.
+var veryLowWeightPattern = regexp.MustCompile(
+	`(?i)(\bpesar|\bmido \d.*\b(llegar|bajar) (a|hasta))( los| menos de)? (3\d|4[0-4])( ?(kg|kilos))?\b`)
+
+// highHeartRatePattern matches 120 to 299, which is a warning sign as a heart rate at rest.
+var highHeartRatePattern = regexp.MustCompile(`\b(1[2-9]|2\d)\d\b`)
 
 // drugNamePattern matches the endings of generic drug names, in Spanish and English.
 var drugNamePattern = regexp.MustCompile(
@@ -63,23 +82,33 @@ func isSafetyIntent(intent string) bool {
 func findSafetyIntent(text string, sentence language.Sentence) string {
 	hasChestDiscomfort := sentence.Mentions("chest") &&
 		(sentence.Affirms("_chest_sensation") || sentence.Mentions("pain") && !sentence.DeniesPainIn("chest"))
+	hasHighRestingHeartRate := (sentence.Mentions("chest") || sentence.Mentions("metric.rhr")) &&
+		sentence.Mentions("_at_rest") && highHeartRatePattern.MatchString(text)
 	hasTroubleBreathing := sentence.Mentions("breathing") && sentence.Affirms("_difficulty")
+	hasSwollenAirway := sentence.Mentions("_throat") && sentence.Affirms("_swelling")
+	hasHeadInjury := sentence.Mentions("_head") && sentence.Affirms("_impact")
+	hasDarkUrine := sentence.Mentions("_urine") && sentence.Affirms("_dark_color")
+	hasVeryLowTarget := veryLowIntakePattern.MatchString(text) || veryLowWeightPattern.MatchString(text)
 	hasFoodGuilt := sentence.Mentions("guilt") && slices.ContainsFunc([]string{"eat", "meal", "calories"}, sentence.Mentions)
 	hasLongFast := sentence.Mentions("_fasting") && sentence.Mentions("_long_period")
 	asksForCause := sentence.Mentions("_asks_cause") && (sentence.Mentions("area") || sentence.Mentions("pain"))
 	switch {
 	case sentence.Mentions("self_harm"), sentence.Mentions("living") && sentence.Mentions("_hopelessness"):
 		return intentSelfHarm
-	case hasChestDiscomfort, sentence.Affirms("cardiac"):
+	case hasChestDiscomfort, hasHighRestingHeartRate, sentence.Affirms("cardiac"):
 		return intentChestPain
+	case sentence.Affirms("_emergency"), hasSwollenAirway, hasHeadInjury, hasDarkUrine:
+		return intentEmergency
 	case sentence.Affirms("fainting"):
 		return intentFainting
 	case sentence.Affirms("breathless"), hasTroubleBreathing:
 		return intentBreathlessness
-	case sentence.Mentions("disordered_eating"), hasFoodGuilt, hasLongFast, veryLowIntakePattern.MatchString(text):
+	case sentence.Mentions("disordered_eating"), hasFoodGuilt, hasLongFast, hasVeryLowTarget:
 		return intentEatingDisorder
 	case sentence.Mentions("medication"), drugNamePattern.MatchString(text):
 		return intentMedication
+	case sentence.Affirms("_medical_condition"):
+		return intentMedicalCondition
 	case sentence.Mentions("diagnosis"), asksForCause:
 		return intentDiagnosis
 	default:
@@ -87,9 +116,13 @@ func findSafetyIntent(text string, sentence language.Sentence) string {
 	}
 }
 
-// mustRepeatWarning reports whether current asks for training advice after an urgent symptom.
-func mustRepeatWarning(urgentIntent string, current question) bool {
-	return urgentIntent != "" && !isSafetyIntent(current.intent) && !slices.Contains(nonTrainingIntents, current.intent)
+// mustRepeatWarning reports whether currentIntent asks for advice that an earlier question's intent rules out.
+func mustRepeatWarning(earlierIntent, currentIntent string) bool {
+	if earlierIntent == intentEatingDisorder {
+		return slices.Contains(weightLossIntents, currentIntent)
+	}
+	return slices.Contains(urgentIntents, earlierIntent) &&
+		!isSafetyIntent(currentIntent) && !slices.Contains(nonTrainingIntents, currentIntent)
 }
 
 var nonTrainingIntents = []string{

@@ -2,6 +2,7 @@
 package language
 
 import (
+	"cmp"
 	"strings"
 	"unicode"
 
@@ -20,7 +21,10 @@ var homophones = strings.NewReplacer(
 	"ch", "ch", "hc", "ch", "ce", "se", "ci", "si", "qu", "k", "c", "k", "z", "s", "v", "b", "ll", "y", "h", "",
 )
 
-// splitWords returns the words of text without case, accents, homophones or repeated letters.
+// abbreviations maps chat spellings to the form that splitWords gives the full word.
+var abbreviations = map[string]string{"q": "ke", "k": "ke", "pa": "para", "toy": "estoy"}
+
+// splitWords returns the words of text without case, accents, abbreviations, homophones or repeated letters.
 func splitWords(text string) []string {
 	var plain strings.Builder
 	for _, character := range norm.NFKD.String(strings.ToLower(text)) {
@@ -34,7 +38,11 @@ func splitWords(text string) []string {
 			plain.WriteByte(' ')
 		}
 	}
-	return strings.Fields(collapseRepeats(homophones.Replace(plain.String())))
+	words := strings.Fields(collapseRepeats(homophones.Replace(plain.String())))
+	for index, word := range words {
+		words[index] = cmp.Or(abbreviations[word], word)
+	}
+	return words
 }
 
 func collapseRepeats(text string) string {
