@@ -8,6 +8,7 @@ import (
 	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
+	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/google/uuid"
 
 	"cumbre.app/server"
@@ -31,6 +32,13 @@ func DescribeError(err error) string {
 	schemaError, ok := errors.AsType[*openapi3.SchemaError](err)
 	if !ok {
 		return err.Error()
+	}
+	// An allOf error, which every invalid entity gives, names the field only in the error that it wraps.
+	if schemaError.SchemaField == "allOf" && schemaError.Origin != nil {
+		return DescribeError(schemaError.Origin)
+	}
+	if requestError, ok := errors.AsType[*openapi3filter.RequestError](err); ok && requestError.Parameter != nil {
+		return requestError.Parameter.Name + ": " + schemaError.Reason
 	}
 	return "/" + strings.Join(schemaError.JSONPointer(), "/") + ": " + schemaError.Reason
 }

@@ -121,6 +121,16 @@ func TestInvalidRowDoesNotHoldBackItsBatch(t *testing.T) {
 	}
 }
 
+func TestRejectionNamesTheInvalidField(t *testing.T) {
+	server, token := startSignedIn(t)
+
+	actual := server.Push(t, token, editChange(apptest.NewChange(), map[string]any{"allergen": "kryptonite"})).Rejections
+
+	if len(actual) != 1 || !strings.HasPrefix(actual[0].Detail, "/allergen: ") {
+		t.Errorf("rejections = %v, expected one that names /allergen", actual)
+	}
+}
+
 func TestUnknownFieldsAndEntityTypesAreKept(t *testing.T) {
 	server, token := startSignedIn(t)
 	withNewField := editChange(apptest.NewChange(), map[string]any{"severity": map[string]any{"level": 2.5}})

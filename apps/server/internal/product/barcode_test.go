@@ -4,13 +4,13 @@ import "testing"
 
 func TestNormalizeBarcodeReturnsOneFormPerProduct(t *testing.T) {
 	for code, expected := range map[string]string{
-		"036000291452":    "0036000291452",
-		"0036000291452":   "0036000291452",
-		"00036000291452":  "0036000291452",
-		"36000291452":     "0036000291452",
-		"8431876327052":   "8431876327052",
-		"96385074":        "96385074",
-		"04252614":        "0042100005264",
+		"036000291452":   "0036000291452",
+		"0036000291452":  "0036000291452",
+		"00036000291452": "0036000291452",
+		"36000291452":    "0036000291452",
+		"8431876327052":  "8431876327052",
+		"96385074":       "96385074",
+		"04252614":       "0042100005264",
 	} {
 		if actual, isValid := NormalizeBarcode(code); !isValid || actual != expected {
 			t.Errorf("NormalizeBarcode(%q) = %q, %t, expected %q", code, actual, isValid, expected)
