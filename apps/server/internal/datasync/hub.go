@@ -22,13 +22,12 @@ const (
 	maxSubscriptionsPerUser = 20
 )
 
+const notifySQL = `SELECT pg_notify($1, $2::json::text)`
+
 // NotifyOtherSessions tells the user's other phones, on every replica, to pull. A failure is only logged,
 // because phones also pull when they reconnect.
-//
-// It runs after the change has committed. Inside that transaction, NOTIFY would hold a database-wide lock
-// during the commit's disk flush, and so serialize all users' pushes.
 func (s *Service) NotifyOtherSessions(ctx context.Context, sender auth.Identity) {
-	_, err := s.pool.Exec(context.WithoutCancel(ctx), `SELECT pg_notify($1, $2::json::text)`, notificationChannel, sender)
+	_, err := s.pool.Exec(context.WithoutCancel(ctx), notifySQL, notificationChannel, sender)
 	if err != nil {
 		slog.WarnContext(ctx, "notify other sessions", "error", err)
 	}

@@ -50,22 +50,33 @@ func (s *Service) Push(ctx context.Context, identity auth.Identity, body []byte)
 	}
 
 	pushed := toColumns(rows)
-	var writtenCount int
-	err = s.pool.QueryRow(ctx, upsertSQL,
-		identity.UserID, pushed.ids, pushed.entityTypes, pushed.updateTimes, pushed.deviceIDs, pushed.records,
-	).Scan(&writtenCount)
+	writtenCount, err := s.storeAndNotify(ctx, identity, pushed)
 	if err != nil {
 		return api.PushResult{}, fmt.Errorf("store %d rows: %w", len(rows), auth.MapMissingUser(err, identity.UserID))
 	}
-	// Also when nothing was written: this may repeat a push that committed and failed before its notification.
-	s.NotifyOtherSessions(ctx, identity)
-
 	if writtenCount < len(rows) {
 		if result.Winners, err = s.listWinners(ctx, identity.UserID, pushed); err != nil {
 			return api.PushResult{}, fmt.Errorf("list winning rows: %w", err)
 		}
 	}
 	return result, nil
+}
+
+// storeAndNotify pipelines the upsert and its notification in one round trip.
+//
+// The notification follows the COMMIT. Inside the transaction, NOTIFY would hold a database-wide lock during the
+// commit's disk flush, and so serialize all users' pushes. It is also sent when nothing was written, because this
+// may repeat a push that committed and failed before its notification.
+func (s *Service) storeAndNotify(ctx context.Context, identity auth.Identity, pushed columns) (writtenCount int, err error) {
+	var batch pgx.Batch
+	batch.Queue("BEGIN")
+	batch.Queue(upsertSQL,
+		identity.UserID, pushed.ids, pushed.entityTypes, pushed.updateTimes, pushed.deviceIDs, pushed.records,
+	).QueryRow(func(result pgx.Row) error { return result.Scan(&writtenCount) })
+	batch.Queue("COMMIT")
+	batch.Queue(notifySQL, notificationChannel, identity)
+	err = s.pool.SendBatch(ctx, &batch).Close()
+	return writtenCount, err
 }
 
 func (s *Service) listWinners(ctx context.Context, userID uuid.UUID, pushed columns) ([]api.SyncChange, error) {
