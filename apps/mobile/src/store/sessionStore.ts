@@ -38,8 +38,8 @@ export function beginSession(account: Account): void {
   useSessionStore.setState(({ pendingWipe }) => ({
     account,
     endReason: null,
-    // A wipe that failed must not be retried on a database that is in use again.
-    pendingWipe: pendingWipe?.userId === account.userId ? null : pendingWipe,
+    // Retrying a failed sign-out wipe would open that account's database, and so close or delete the one in use.
+    pendingWipe: pendingWipe?.cause === 'account_deleted' ? pendingWipe : null,
   }));
 }
 
