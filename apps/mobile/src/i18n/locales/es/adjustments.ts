@@ -14,7 +14,7 @@ export const adjustments: typeof english = {
       'Tu plan se construyó hacia atrás desde el {{date}}: {{sessionCount}} sesiones en {{weekCount}} semanas y cuatro fases.',
   },
   edited: {
-    title: 'Plan rehecho',
+    title: 'Plan actualizado',
     summary: 'Cambiaste {{fields}}.',
     genericSummary: 'Editaste tu objetivo.',
     effect:
@@ -88,7 +88,7 @@ export const adjustments: typeof english = {
       no_sessions: 'la semana no tenía sesiones',
       sessions_not_done_one: 'su única sesión quedó sin hacer',
       sessions_not_done_other: 'hiciste {{doneCount}} de {{count}} sesiones',
-      sessions_not_rated: 'falta un check-in',
+      sessions_not_rated: 'falta una valoración',
       effort_high: 'tu esfuerzo medio de {{meanEffort}} superó el {{maxMeanEffort}}',
       pain: 'el dolor llegó a {{highestPain}}',
     },
@@ -178,17 +178,17 @@ export const adjustments: typeof english = {
   rule: {
     goal_edit: 'Al editar tu objetivo, tus días o tu material se rehacen las sesiones que no has empezado.',
     reschedule:
-      'Una sesión se puede mover hasta {{maxMoveDayCount}} días u omitir, y una pausa convierte sus días en descanso. Las sesiones perdidas no se recuperan.',
+      'Una sesión se puede mover hasta {{maxMoveDayCount}} días u omitir, y una pausa convierte sus días en descanso. Las sesiones sin hacer no se recuperan.',
     manual_swap: 'Un sustituto trabaja el mismo músculo con tu material y tiene su propia carga.',
     progress:
       'Una semana con todas las sesiones hechas y valoradas, un esfuerzo medio de {{maxMeanEffort}} o menos y ningún dolor de {{painThreshold}} o más suma un {{risePercent}}\u00a0% a las cargas que aún no han subido.',
   },
   cause: {
     record: {
-      checkIn: 'Check-in',
+      checkIn: 'Valoración',
       sessionLog: 'Sesión registrada',
       painReport: 'Aviso de dolor',
-      morningCheck: 'Chequeo de la mañana',
+      morningCheck: 'Chequeo matinal',
       pause: 'Pausaste el plan',
       scheduleChange: 'Cambiaste el calendario',
       exerciseSwap: 'Cambiaste un ejercicio',
@@ -231,7 +231,7 @@ export const adjustments: typeof english = {
       load_change: 'tras tu sesión',
       progress: 'al cerrar la semana',
       detraining: 'tras un parón',
-      volume_down: 'tras tu check-in',
+      volume_down: 'tras tu valoración',
       readiness: 'por tu preparación',
       emergency_routine: 'cambio tuyo',
     },
