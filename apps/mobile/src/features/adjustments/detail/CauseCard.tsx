@@ -10,7 +10,7 @@ import { useHealthText } from '@/features/health/healthText';
 import { openSession } from '@/features/plan/navigation';
 import { joinDetails } from '@/features/training/trainingText';
 import { useFormat } from '@/i18n/useFormat';
-import { radius, spacing, useTheme, type Tone } from '@/theme';
+import { radius, spacing, useIsNarrowScreen, useTheme, type Tone } from '@/theme';
 import { getAdjustmentStyle } from '../ruleStyle';
 import { listCauseDetails, listCauseEvents, type CauseEvent } from '../wording/causes';
 import { createWordingContext, type WordingContext } from '../wording/context';
@@ -37,10 +37,11 @@ function CauseTile({ event, tone }: { event: CauseEvent; tone: Tone }): ReactEle
   const { t } = useTranslation('adjustments');
   const format = useFormat();
   const { date, title, rating, note, sessionId } = event;
+  const isNarrow = useIsNarrowScreen();
   const Container = sessionId ? Touchable : View;
   return (
     <Container
-      style={[styles.tile, { backgroundColor: useTheme().tones[tone].tint }]}
+      style={[styles.tile, isNarrow && styles.narrowTile, { backgroundColor: useTheme().tones[tone].tint }]}
       onPress={sessionId ? () => openSession(sessionId) : undefined}
     >
       <Row justify="space-between">
@@ -121,4 +122,5 @@ export function CauseCard({ adjustment, sessions }: CauseCardProps): ReactElemen
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '45%', padding: spacing.md, gap: 2, borderRadius: radius.control },
+  narrowTile: { paddingHorizontal: spacing.sm },
 });

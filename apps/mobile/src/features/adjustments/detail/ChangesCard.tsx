@@ -5,7 +5,7 @@ import type { Adjustment, VolumeComparison } from '@/api/schema.gen';
 import { Column, DetailCard, LinkButton, ProgressBar, Row, Text } from '@/components';
 import type { PlanSession } from '@/domain/adaptation/planView';
 import { useFormat } from '@/i18n/useFormat';
-import { chartColors, spacing } from '@/theme';
+import { chartColors, spacing, useIsNarrowScreen } from '@/theme';
 import { listLoadLines, listSessionChanges, type ChangeLine, type SessionChanges } from '../wording/changeList';
 import { compareVolumes, type Comparison } from '../wording/changes';
 import { createWordingContext } from '../wording/context';
@@ -48,12 +48,15 @@ function LoadLine({ line: { label, note, before, after } }: { line: ChangeLine }
 }
 
 function SessionView({ session, isExpanded }: { session: SessionChanges; isExpanded: boolean }): ReactElement {
+  const isNarrow = useIsNarrowScreen();
   const lines = isExpanded ? [...session.lines, ...session.setCountLines] : session.lines;
   return (
     <Column gap="xs">
       <Row justify="space-between" align="flex-start">
-        <Text isFlexible>{session.label}</Text>
-        {session.setCount && <ComparisonText {...session.setCount} />}
+        <Text variant={isNarrow ? 'caption' : 'body'} isFlexible>
+          {session.label}
+        </Text>
+        {session.setCount && <ComparisonText {...session.setCount} isSmall={isNarrow} />}
       </Row>
       {lines.length > 0 && (
         <Column gap="xs" style={styles.nested}>
