@@ -97,6 +97,10 @@ export function hasRequiredEquipment(exercise: Exercise, equipment: readonly Equ
   return exercise.equipment.every((item) => equipment.includes(item));
 }
 
+export function worksMuscle(exercise: Exercise, muscle: Muscle): boolean {
+  return exercise.primaryMuscle === muscle || exercise.secondaryMuscles.includes(muscle);
+}
+
 export function stressesAnyArea(exercise: Exercise, areas: readonly BodyArea[]): boolean {
   return exercise.stressedAreas.some((area) => areas.includes(area));
 }

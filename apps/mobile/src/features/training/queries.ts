@@ -11,7 +11,7 @@ import { parseSessionId } from '@/domain/adaptation/sessionId';
 import { listExerciseIds, listSubstitutes, type SubstituteConstraints } from '@/domain/adaptation/substitutes';
 import { isPerformedSet, TrainingHistory } from '@/domain/adaptation/TrainingHistory';
 import type { CalendarDate } from '@/domain/calendar';
-import type { Exercise } from '@/domain/exercise';
+import { worksMuscle, type Exercise } from '@/domain/exercise';
 import { loadGoals, loadPlanViewInput } from './records';
 
 export { loadCurrentGoal } from './records';
@@ -124,7 +124,10 @@ export async function loadSwapOptions(
   const input = await loadPlanViewInput(context, parseSessionId(sessionId).goalId);
   const session = input && buildPlanSession(input, sessionId);
   const exercise = EXERCISE_CATALOG.get(exerciseId);
-  return session && exercise ? listSubstitutes(exercise, getSubstituteConstraints(input, session)) : [];
+  if (!session || !exercise) return [];
+  const substitutes = listSubstitutes(exercise, getSubstituteConstraints(input, session));
+  // The catalog also lists substitutes for other muscles, which only a restriction falls back on.
+  return substitutes.filter((other) => other.measure === 'cardio' || worksMuscle(other, exercise.primaryMuscle));
 }
 
 export async function loadMoveDates(context: QueryContext, sessionId: string): Promise<CalendarDate[]> {

@@ -157,6 +157,15 @@ describe('swap', () => {
     expect(new Set(actual.flatMap(({ equipment }) => equipment))).toEqual(new Set(['dumbbell']));
   });
 
+  it('offers only exercises that work the same muscle', async () => {
+    const context = await createFixedPlan();
+    const { id: sessionId } = await findSession(context, '2027-01-04');
+
+    const actual = await loadSwapOptions(toQueryContext(context), { sessionId, exerciseId: 'back_squat' });
+
+    expect(actual.map(({ id }) => id)).not.toContain('glute_bridge');
+  });
+
   it.each([
     ['session', ['leg_press', 'back_squat', 'back_squat']],
     ['from_now_on', ['leg_press', 'leg_press', 'leg_press']],

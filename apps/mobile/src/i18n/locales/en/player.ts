@@ -84,7 +84,7 @@ export const player = {
   swap: {
     action: 'Swap',
     title: 'Instead of {{name}}',
-    subtitle: 'Closest matches first, all with your equipment.',
+    subtitle: 'These work the same muscle with your equipment.',
     scopeLabel: 'How long the swap lasts',
     scope: { session: 'This session', from_now_on: 'From now on' },
     done: 'Swapped to {{name}}',

@@ -92,7 +92,7 @@ export const player: typeof english = {
   swap: {
     action: 'Cambiar',
     title: 'En lugar de {{name}}',
-    subtitle: 'Primero los más parecidos, todos con tu material.',
+    subtitle: 'Trabajan el mismo músculo con tu material.',
     scopeLabel: 'Duración del cambio',
     scope: { session: 'Esta sesión', from_now_on: 'Desde ahora' },
     done: 'Cambiado por {{name}}',
