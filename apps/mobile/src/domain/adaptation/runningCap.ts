@@ -2,7 +2,7 @@ import type { BaselineWeek, EnduranceBlock, EnduranceChange, LoggedSet } from '@
 
 import { addDays, countDaysBetween, DAYS_PER_WEEK, getWeekStart } from '../calendar';
 import { groupBy, sumBy } from '../collections';
-import { isRun, replaceIntervals, scaleEndurance } from '../plan/endurance';
+import { isRun, replaceIntervals, scaleEasyMinutes, scaleEndurance } from '../plan/endurance';
 import type { AdjustedPlan } from './AdjustedPlan';
 import type { RuleInput } from './rule';
 import { RUNNING_CAP_WEEK_COUNT } from './thresholds';
@@ -38,7 +38,7 @@ function shortenRun(run: EnduranceBlock, percent: number): EnduranceBlock {
   const { intervals } = run;
   if (!intervals || intervals.repeatCount === 1) return scaleEndurance(run, percent);
   const repeatCount = Math.max(1, Math.round((intervals.repeatCount * percent) / 100));
-  return replaceIntervals(run, { ...intervals, repeatCount });
+  return replaceIntervals(run, { ...scaleEasyMinutes(intervals, percent), repeatCount });
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { EnduranceBlock, EnduranceIntervals } from '@/api/schema.gen';
 
-import { calculateIntervalMinutes } from '../endurance';
+import { calculateIntervalMinutes, STANDARD_COOL_DOWN_MINUTES, STANDARD_WARM_UP_MINUTES } from '../endurance';
 import type { TrainingPaces } from './paces';
 import type { Workout } from './raceProfiles';
 
@@ -20,8 +20,8 @@ const MINUTES_PER_SKIPPED_STAGE = 8;
 const RUN_WALK_WARM_UP_MINUTES = 3;
 const MIN_WORK_SECONDS = 15;
 const MIN_REPEAT_COUNT = 3;
-const QUALITY_WARM_UP = { percentOfRun: 25, maxMinutes: 10 };
-const QUALITY_COOL_DOWN = { percentOfRun: 15, maxMinutes: 5 };
+const QUALITY_WARM_UP = { percentOfRun: 25, maxMinutes: STANDARD_WARM_UP_MINUTES };
+const QUALITY_COOL_DOWN = { percentOfRun: 15, maxMinutes: STANDARD_COOL_DOWN_MINUTES };
 
 type Repeats = Pick<EnduranceIntervals, 'repeatCount' | 'workSeconds' | 'recoverySeconds'>;
 type RunWalkStage = (typeof RUN_WALK_STAGES)[number];

@@ -162,6 +162,17 @@ describe('running cap', () => {
     expect((await findPlanWeek(context, 2)).minutes).toBe(expected);
   });
 
+  it('holds for interval runs that are mostly easy running', async () => {
+    const intervals = { warmUpMinutes: 24, repeatCount: 6, workSeconds: 45, recoverySeconds: 90, coolDownMinutes: 14 };
+    const context = await createFixedPlan({
+      getContent: (week) => (week === 1 ? createRun(25) : createRun(50, { kind: 'intervals', intervals })),
+    });
+
+    await performNext(context, 7, 7, 7, 7);
+
+    expect((await findPlanWeek(context, 2)).minutes).toBeLessThanOrEqual(110);
+  });
+
   it('is not held down by a short first week', async () => {
     const context = await createFixedPlan({ startDate: '2027-01-07', getContent: () => createRun(40) });
 

@@ -165,6 +165,17 @@ describe('amount', () => {
     expect(prescription.endurance).toMatchObject({ minutes: 33, intervals: { ...intervals, workSeconds: 145 } });
   });
 
+  it('shortens the easy running of an interval run beyond its standard warm-up and cool-down', async () => {
+    const intervals = { warmUpMinutes: 20, repeatCount: 6, workSeconds: 45, recoverySeconds: 90, coolDownMinutes: 14 };
+    const context = await createFixedPlan({ getContent: () => createRun(46, { kind: 'intervals', intervals }) });
+
+    await performNext(context, 9, 9);
+
+    const { prescription } = await findSession(context, '2027-01-11');
+    const expected = { ...intervals, warmUpMinutes: 16, workSeconds: 35, coolDownMinutes: 11 };
+    expect(prescription.endurance).toMatchObject({ minutes: 38, intervals: expected });
+  });
+
   it('leaves the event as it is', async () => {
     const event = { titleCode: 'test_day', exercises: [], event: { exerciseIds: ['back_squat'] } };
     const context = await createFixedPlan({

@@ -4,7 +4,7 @@ export const adjustments = {
   omitted: 'Left out',
   insteadOf: '{{after}} instead of {{before}}',
   setsAndMinutes: '{{sets}}, and {{minutes}}',
-  intervalNote: 'An interval run keeps its warm-up and recoveries: only the repeats get shorter.',
+  intervalNote: 'An interval run shrinks a little less, because it keeps its recoveries and a full warm-up.',
   created: {
     title: 'Plan created',
     summary: '{{goal}} · {{weekCount}} weeks',

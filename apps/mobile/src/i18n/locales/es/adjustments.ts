@@ -6,7 +6,8 @@ export const adjustments: typeof english = {
   omitted: 'Se omite',
   insteadOf: '{{after}} en vez de {{before}}',
   setsAndMinutes: '{{sets}}, y {{minutes}}',
-  intervalNote: 'Los intervalos conservan el calentamiento y las pausas: solo se acortan las repeticiones.',
+  intervalNote:
+    'Una carrera con intervalos se acorta algo menos, porque conserva las recuperaciones y un calentamiento completo.',
   created: {
     title: 'Plan creado',
     summary: '{{goal}} · {{weekCount}} semanas',
