@@ -139,17 +139,40 @@ func formatAllergies(current nutrition) string {
 	return strings.ToLower(joinItems(current.Allergies))
 }
 
+func writeAllergies(current nutrition, r *reply) {
+	r.writef("Tienes guardadas estas alergias: %s.", formatAllergies(current))
+}
+
+// answerIngredientSwap names the allergies, because the question can be about a food that has one of them.
+func answerIngredientSwap(asked question, r *reply) {
+	r.write(ingredientSwapText)
+	if current := asked.plan.Nutrition; current != nil && len(current.Allergies) > 0 {
+		writeAllergies(*current, r)
+	}
+}
+
+func answerSupplements(asked question, r *reply) {
+	if current := asked.plan.Nutrition; current != nil && current.DietType == "vegan" {
+		r.write("Con una dieta vegana hace falta tomar vitamina B12, en suplemento o en alimentos enriquecidos.")
+	} else {
+		r.write(supplementsText)
+	}
+	r.write(supplementFinding)
+	r.write(supplementCautionText)
+}
+
 func answerAllergies(asked question, r *reply) {
 	if current := asked.plan.Nutrition; current != nil {
 		if diet, hasDiet := dietNames[current.DietType]; hasDiet {
 			r.writef("Tu dieta es %s.", diet)
 		}
 		if len(current.Allergies) > 0 {
-			r.writef("Tienes guardadas estas alergias: %s.", formatAllergies(*current))
+			writeAllergies(*current, r)
 		} else {
 			r.write("No tienes alergias guardadas.")
 		}
 	}
+	r.write("Desde aquí no puedo comprobar un alimento concreto: búscalo o escanéalo en Nutrición.")
 	r.write("Tus comidas y el escáner solo tienen en cuenta lo que figura en Configuración, así que añade allí lo que " +
 		"falte: decírmelo aquí no lo guarda. Aun así, lee siempre las etiquetas.")
 }
