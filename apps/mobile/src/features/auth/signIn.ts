@@ -8,7 +8,13 @@ import type { Account } from '@/store/sessionStore';
 export const CODE_LENGTH = 6;
 
 export async function requestCode(api: ApiClient, request: CodeRequest): Promise<void> {
-  await api.sendPublic({ method: 'POST', url: '/auth/code', data: request });
+  await api.sendPublic({
+    method: 'POST',
+    url: '/auth/code',
+    data: request,
+    // A request that the mail server refused counts against the email's limit, which retries would use up in two taps.
+    'axios-retry': { retryCondition: (error) => error.response === undefined },
+  });
 }
 
 /** Exchanges the code for tokens, stores them, and returns their account. */
