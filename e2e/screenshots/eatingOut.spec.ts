@@ -14,6 +14,6 @@ test('eating out', async ({ phone }) => {
 
 test('eating out without a suitable order', async ({ phone }) => {
   await phone.loadScenario('freshStrength', { profile: { dietType: 'vegan', allergies: ['soy'] } });
-  await phone.navigate('/eating-out/burger');
+  await phone.navigate('/eating-out/asian');
   await phone.capture('eating-out-none');
 });

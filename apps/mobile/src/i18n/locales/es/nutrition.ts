@@ -234,7 +234,7 @@ export const nutrition: typeof english = {
     bakery: 'Panadería',
     dry_goods: 'Cereales y secos',
     canned: 'Conservas',
-    nuts: 'Frutos secos',
+    nuts: 'Frutos secos y semillas',
     condiments: 'Aceites y condimentos',
     frozen: 'Congelados',
     drinks: 'Bebidas',

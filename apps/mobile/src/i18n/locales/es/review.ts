@@ -7,7 +7,7 @@ export const review: typeof english = {
   introTitle: 'Tus días de inicio',
   headline: {
     full: 'Semana completa',
-    partial: 'Seguiste en marcha',
+    partial: 'Sigues sumando',
     away: 'Una semana tranquila',
     rest: 'Semana de descanso',
   },
