@@ -1,6 +1,6 @@
+import { fillField } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { fillField, openSession } from './support/onboarding';
-import { logFirstExercise, logOpenSets, logWholeSession, saveCheckIn } from './support/training';
+import { logFirstExercise, logOpenSets, logWholeSession, openSession, saveCheckIn } from './support/training';
 
 async function openNextWeek(phone) {
   await phone.page.getByRole('tab', { name: 'Plan' }).click();

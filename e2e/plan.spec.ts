@@ -1,5 +1,7 @@
+import { chooseOption, fillField, toggleOption } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { chooseOption, fillBodyStep, fillField, fillRaceStep, openSession, toggleOption } from './support/onboarding';
+import { fillBodyStep, fillRaceStep } from './support/onboarding';
+import { openSession } from './support/training';
 
 test('acceptance 1: a 12-week race goal has four phases and tapers in the final 2 weeks', async ({ phone }) => {
   await phone.loadScenario('newAccount');

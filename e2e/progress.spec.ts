@@ -44,6 +44,18 @@ test('the ninth rated session reaches level 2 and is celebrated', async ({ phone
   await phone.expectAccessible();
 });
 
+test('the history loads older sessions as it scrolls', async ({ phone }) => {
+  const replay = buildReplay(90, '2027-08-01');
+  await phone.loadScenario('replay', { ...replay, goal: { ...replay.goal, targetDate: '2027-12-26' } });
+  await phone.navigate('/history');
+  await phone.getText('July 2027').hover();
+
+  await expect(async () => {
+    await phone.page.mouse.wheel(0, 2000);
+    await expect(phone.getText('January 2027')).toBeVisible({ timeout: 300 });
+  }).toPass();
+});
+
 test('the streak survives a rest day and resets after a missed day', async ({ phone }) => {
   await phone.loadScenario('replay', buildReplay(2, '2027-01-07'));
   await phone.navigate('/progress');

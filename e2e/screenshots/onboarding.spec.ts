@@ -1,5 +1,6 @@
+import { chooseOption, fillField, toggleOption } from '../support/controls';
 import { test } from '../support/fixtures';
-import { chooseOption, fillBodyStep, fillField, fillRaceStep, toggleOption } from '../support/onboarding';
+import { fillBodyStep, fillRaceStep } from '../support/onboarding';
 
 test('onboarding', async ({ phone }) => {
   const { t } = phone;

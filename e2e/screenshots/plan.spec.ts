@@ -1,5 +1,6 @@
+import { chooseOption, fillField } from '../support/controls';
 import { test } from '../support/fixtures';
-import { chooseOption, fillField, openSession } from '../support/onboarding';
+import { openSession } from '../support/training';
 
 const SHEET = { isFullLength: false };
 const LIFTING_GOAL = { type: 'muscle_gain', targetDate: '2027-04-25', weekdays: [1, 2, 4, 6] };

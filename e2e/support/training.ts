@@ -45,3 +45,7 @@ export async function saveCheckIn(
   await phone.tap(t('checkIn:save'));
   await page.getByRole('dialog').waitFor();
 }
+
+export async function openSession(phone: Phone, originalDate: string): Promise<void> {
+  await phone.page.getByTestId(`session-${originalDate}`).click();
+}
