@@ -37,7 +37,10 @@ module.exports = {
       severity: 'error',
       from: { path: `${SOURCE}domain/`, pathNot: TEST_FILE },
       to: {
-        pathNot: [`${SOURCE}(domain/|api/schema\\.gen\\.ts$)`, '^node_modules/(fast-deep-equal|minisearch|uuid)/'],
+        pathNot: [
+          `${SOURCE}(domain/|api/schema\\.gen\\.ts$)`,
+          '^node_modules/(fast-deep-equal|minisearch|safe-stable-stringify|uuid)/',
+        ],
       },
     },
     {
