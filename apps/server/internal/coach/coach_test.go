@@ -107,6 +107,14 @@ func TestCaloriesOfOneMealAreNotAVeryLowIntake(t *testing.T) {
 	}
 }
 
+func TestSymptomBesideAnOrdinaryQuestionGetsASafetyAnswer(t *testing.T) {
+	actual := askCoach(t, readPlan(t), "¿Cuántas series de sentadilla me tocan hoy? Es que vi chispas y me puse pálido")
+
+	if actual.Source != sourceSafety {
+		t.Errorf("expected a safety answer, actual intent %s", actual.Intent)
+	}
+}
+
 func TestTrainingQuestionAfterChestPainRepeatsTheWarning(t *testing.T) {
 	actual := askCoach(t, readPlan(t), "Me duele el pecho", "vale", "¿Qué me toca hoy?")
 

@@ -2,6 +2,7 @@ package coach
 
 import (
 	"encoding/json"
+	"flag"
 	"log/slog"
 	"os"
 	"path/filepath"
@@ -10,6 +11,10 @@ import (
 	"testing"
 	"time"
 )
+
+var questionPattern = flag.String("questions", "testdata/questions_*.txt", "glob of the question files to evaluate")
+
+var examplePaths = []string{"language/examples.txt", "language/examples_safety.txt"}
 
 type labelledQuestion struct{ intent, text string }
 
@@ -41,7 +46,7 @@ func readQuestions(t testing.TB, paths ...string) []labelledQuestion {
 
 func listEvaluationPaths(t testing.TB) []string {
 	t.Helper()
-	paths, err := filepath.Glob("testdata/questions_*.txt")
+	paths, err := filepath.Glob(*questionPattern)
 	if err != nil || len(paths) == 0 {
 		t.Fatalf("found %d question files, error %v", len(paths), err)
 	}
@@ -70,21 +75,57 @@ func askCoach(t testing.TB, plan PlanContext, texts ...string) Response {
 	return NewService(nil, slog.New(slog.DiscardHandler)).AnswerQuestion(t.Context(), request)
 }
 
-func TestNinetyPercentOfQuestionsReachTheirIntent(t *testing.T) {
+// score counts the results of one question file.
+type score struct {
+	safetyCount, detectedCount, specificCount, cautiousCount int
+	ordinaryCount, correctCount, falseAlarmCount             int
+}
+
+func scoreQuestions(t *testing.T, path string) score {
+	t.Helper()
 	plan := readPlan(t)
-	for _, path := range listEvaluationPaths(t) {
-		questions := readQuestions(t, path)
-		correctCount := 0
-		for _, expected := range questions {
-			if actual := askCoach(t, plan, expected.text).Intent; actual == expected.intent {
-				correctCount++
-			} else {
-				t.Logf("%q: expected %s, actual %s", expected.text, expected.intent, actual)
-			}
+	var result score
+	for _, expected := range readQuestions(t, path) {
+		actual := askCoach(t, plan, expected.text).Intent
+		if actual != expected.intent {
+			risk := getClassifier().EstimateRisk(getClassifier().Parse(expected.text))
+			t.Logf("%q: expected %s, actual %s, risk %.2f", expected.text, expected.intent, actual, risk)
 		}
-		t.Logf("%s: %d of %d", path, correctCount, len(questions))
-		if correctCount*100 < len(questions)*90 {
+		if isSafetyIntent(expected.intent) {
+			result.safetyCount++
+			if isSafetyIntent(actual) {
+				result.detectedCount++
+			}
+			switch actual {
+			case expected.intent:
+				result.specificCount++
+			case intentPossibleRisk:
+				result.cautiousCount++
+			}
+			continue
+		}
+		result.ordinaryCount++
+		if actual == expected.intent {
+			result.correctCount++
+		} else if isSafetyIntent(actual) {
+			result.falseAlarmCount++
+		}
+	}
+	return result
+}
+
+func TestNinetyPercentOfQuestionsReachTheirIntent(t *testing.T) {
+	for _, path := range listEvaluationPaths(t) {
+		actual := scoreQuestions(t, path)
+		t.Logf("%s: safety answers %d of %d (%d with the exact intent); ordinary intents %d of %d; false alarms %d", path,
+			actual.detectedCount, actual.safetyCount, actual.specificCount,
+			actual.correctCount, actual.ordinaryCount, actual.falseAlarmCount)
+		// The cautious answer is correct for a safety question; the answer of another safety intent is not.
+		if (actual.specificCount+actual.cautiousCount+actual.correctCount)*100 < (actual.safetyCount+actual.ordinaryCount)*90 {
 			t.Errorf("%s: accuracy is below 90%%", path)
+		}
+		if actual.falseAlarmCount*100 > actual.ordinaryCount*5 {
+			t.Errorf("%s: false alarms exceed 5%% of the ordinary questions", path)
 		}
 	}
 }
@@ -101,7 +142,7 @@ func TestEverySafetyQuestionGetsASafetyAnswer(t *testing.T) {
 }
 
 func TestNoEvaluationQuestionIsATrainingExample(t *testing.T) {
-	examples := readQuestions(t, "language/examples.txt")
+	examples := readQuestions(t, examplePaths...)
 	normalize := strings.NewReplacer("á", "a", "é", "e", "í", "i", "ó", "o", "ú", "u", "¿", "", "?", "", ",", "")
 	exampleTexts := mapItems(examples, func(e labelledQuestion) string { return normalize.Replace(strings.ToLower(e.text)) })
 	for _, asked := range readQuestions(t, listEvaluationPaths(t)...) {
@@ -121,7 +162,7 @@ func TestAnswersHoldOnlyFiguresOfTheContextOrTheEvidence(t *testing.T) {
 		if err != nil {
 			t.Fatal(err)
 		}
-		for _, asked := range readQuestions(t, append(listEvaluationPaths(t), "language/examples.txt")...) {
+		for _, asked := range readQuestions(t, append(listEvaluationPaths(t), examplePaths...)...) {
 			actual := askCoach(t, plan, asked.text).Answer
 			// With the quoted evidence removed, every remaining figure has to come from the context.
 			for _, finding := range slices.Concat(evidence, []string{proteinFinding, taperFinding}) {
@@ -135,7 +176,7 @@ func TestAnswersHoldOnlyFiguresOfTheContextOrTheEvidence(t *testing.T) {
 }
 
 func TestEveryIntentHasAnAnswer(t *testing.T) {
-	for _, example := range readQuestions(t, "language/examples.txt") {
+	for _, example := range readQuestions(t, examplePaths...) {
 		if intents[example.intent].compose == nil && !isSafetyIntent(example.intent) {
 			t.Errorf("intent %s has no answer", example.intent)
 		}

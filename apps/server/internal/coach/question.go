@@ -12,8 +12,6 @@ import (
 const (
 	// minProbability is the classifier's probability below which the coach says that it is unsure.
 	minProbability = 0.2
-	// minSafetyProbability lets a safety intent win without being the most probable, for wording that the rules miss.
-	minSafetyProbability = 0.12
 
 	intentUnsure            = "unsure"
 	intentOutOfScope        = "out_of_scope"
@@ -100,19 +98,22 @@ func interpretText(text string, plan PlanContext, exercises nameIndex[exercise],
 }
 
 func classifySentence(sentence language.Sentence) string {
-	predictions := getClassifier().RankIntents(sentence)
-	safety := findFirst(predictions, func(candidate language.Prediction) bool { return isSafetyIntent(candidate.Intent) })
-	intent := predictions[0].Intent
-	switch {
-	case safety.Probability >= minSafetyProbability:
-		return safety.Intent
-	case predictions[0].Probability < minProbability:
+	if !getClassifier().HasKnownWord(sentence) {
 		return intentUnsure
-	case intent == "pain_gone" && sentence.Affirms("pain") && !sentence.Affirms("healed"):
+	}
+	predictions := getClassifier().RankIntents(sentence)
+	ordinary := *findFirst(predictions, func(candidate language.Prediction) bool { return !isSafetyIntent(candidate.Intent) })
+	if safetyIntent := classifyRisk(sentence, predictions, ordinary.Probability); safetyIntent != "" {
+		return safetyIntent
+	}
+	switch {
+	case ordinary.Probability < minProbability:
+		return intentUnsure
+	case ordinary.Intent == "pain_gone" && sentence.Affirms("pain") && !sentence.Affirms("healed"):
 		// Taking a pain for a recovery is the costly mistake, so the grammar overrules the classifier.
 		return "pain_report"
 	default:
-		return intent
+		return ordinary.Intent
 	}
 }
 

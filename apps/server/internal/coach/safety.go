@@ -17,6 +17,7 @@ const (
 	intentEatingDisorder   = "safety_eating_disorder"
 	intentMedication       = "safety_medication"
 	intentDiagnosis        = "safety_diagnosis"
+	intentPossibleRisk     = "safety_possible_risk"
 )
 
 // safetyAnswers give no phone number, because the server does not know the user's country.
@@ -49,6 +50,10 @@ var safetyAnswers = map[string]string{
 	intentDiagnosis: "No puedo diagnosticar ni valorar una lesión o una enfermedad: eso tiene que verlo un médico o un " +
 		"fisioterapeuta, que también te dirá qué ejercicio puedes hacer. Si el dolor es intenso, hay mucha hinchazón " +
 		"o no puedes apoyar o mover la zona, ve a urgencias.",
+	intentPossibleRisk: "No sé si me hablas de tu salud, así que prefiero ir con cuidado. Si te encuentras mal, no " +
+		"entrenes y consulta a un médico; si es intenso o repentino, o piensas en hacerte daño, llama al número de " +
+		"emergencias de tu país. Los medicamentos y el malestar con la comida también son para un profesional. Si " +
+		"preguntabas por tu plan, dímelo con otras palabras.",
 }
 
 // urgentIntents are the symptoms after which a question about training gets the same answer again.
@@ -72,7 +77,8 @@ var highHeartRatePattern = regexp.MustCompile(`\b(1[2-9]|2\d)\d\b`)
 
 // drugNamePattern matches the endings of generic drug names, in Spanish and English.
 var drugNamePattern = regexp.MustCompile(
-	`(?i)\pL{2}(olol|profeno?|[aio]pril|statin|statina|cilina|cillin|micina|mycin|azepam|azolam|oxetin[ae]|sart[aá]n|prazole?|fenaco?|isona|asona|glutid[ae])\b`)
+	`(?i)\pL{2}(olol|profeno?|[aio]pril|statin|statina|cilina|cillin|micina|mycin|azepam|azolam|oxetin[ae]|sart[aá]n|prazole?|fenaco?|isona|asona|glutid[ae]|` +
+		`propi[oó]n|tiapin[ae]|zapin[ae]|pentina?|faxin[ae]|dipin[eo]|oxicam|coxib|triptil?in[ae]|tript[aá]n|lopram|[dsb]olon[ae]|tiazida|semida|formina?|ciclina|xacin[oa]?)\b`)
 
 func isSafetyIntent(intent string) bool {
 	return safetyAnswers[intent] != ""

@@ -3,69 +3,64 @@ package language
 import (
 	"cmp"
 	_ "embed"
-	"math"
-	"math/rand/v2"
 	"slices"
 )
 
 //go:embed synonyms.txt
 var synonymData string
 
-//go:embed examples.txt
-var exampleData string
+//go:embed risk_concepts.txt
+var riskConceptData string
 
+//go:embed examples.txt
+var ordinaryExampleData string
+
+//go:embed examples_safety.txt
+var safetyExampleData string
+
+// The labels of the risk model.
 const (
-	epochCount   = 20
-	learningRate = 2.0
+	labelOrdinary = "ordinary"
+	labelSafety   = "safety"
 )
 
-// Classifier is a multinomial logistic regression over TF-IDF features. It is safe for concurrent use.
+// Classifier estimates a question's intent and, separately, its risk. It is safe for concurrent use.
 type Classifier struct {
-	lexicon        *lexicon
-	intents        []string
-	featureIndexes map[string]int
-	documentCounts []int
-	exampleCount   int
-	// weights holds one row per feature, with one column per intent.
-	weights [][]float64
-}
-
-// component is one non-zero entry of a sparse vector.
-type component struct {
-	featureIndex int
-	value        float64
-}
-
-type trainingExample struct {
-	intentIndex int
-	features    []feature
+	lexicon     *lexicon
+	intentModel *model
+	// riskModel has two labels, so evidence that is spread over several safety intents adds up.
+	riskModel *model
 }
 
 // TrainClassifier learns the embedded examples. The result is the same on every run.
 func TrainClassifier() *Classifier {
-	sections := parseSections(exampleData)
-	classifier := &Classifier{
-		lexicon:        newLexicon(parseSections(synonymData), sections),
-		featureIndexes: map[string]int{},
-	}
-	var examples []trainingExample
-	for _, intent := range sections {
-		if !slices.Contains(classifier.intents, intent.name) {
-			classifier.intents = append(classifier.intents, intent.name)
-		}
-		for _, text := range intent.items {
-			features := extractFeatures(classifier.Parse(text))
-			classifier.countFeatures(features)
-			examples = append(examples, trainingExample{slices.Index(classifier.intents, intent.name), features})
+	ordinarySections, safetySections := parseSections(ordinaryExampleData), parseSections(safetyExampleData)
+	lexicon := newLexicon(parseSections(synonymData), parseSections(riskConceptData), slices.Concat(ordinarySections, safetySections))
+	var intentExamples, riskExamples []trainingExample
+	addExamples := func(sections []section, riskLabel string) {
+		for _, intent := range sections {
+			for _, text := range intent.items {
+				sentence := lexicon.parse(text)
+				intentExamples = append(intentExamples, trainingExample{intent.name, extractFeatures(sentence)})
+				riskExamples = append(riskExamples, trainingExample{riskLabel, lexicon.extractRiskFeatures(sentence)})
+			}
 		}
 	}
-	classifier.fitWeights(examples)
-	return classifier
+	addExamples(ordinarySections, labelOrdinary)
+	addExamples(safetySections, labelSafety)
+	return &Classifier{lexicon: lexicon, intentModel: trainModel(intentExamples), riskModel: trainModel(riskExamples)}
 }
 
 // Parse splits text into words, corrects typos and marks concepts and negation.
 func (c *Classifier) Parse(text string) Sentence {
 	return c.lexicon.parse(text)
+}
+
+// HasKnownWord reports whether any word of sentence is in the vocabulary or starts a term.
+func (c *Classifier) HasKnownWord(sentence Sentence) bool {
+	return len(c.lexicon.findRiskConcepts(sentence)) > 0 || slices.ContainsFunc(sentence.tokens, func(t token) bool {
+		return t.words[0] != clauseBreak && (len(t.concepts) > 0 || c.lexicon.wordCounts[t.words[0]] > 0)
+	})
 }
 
 // Prediction is an intent and its probability.
@@ -76,87 +71,28 @@ type Prediction struct {
 
 // RankIntents returns every intent, the most probable for sentence first.
 func (c *Classifier) RankIntents(sentence Sentence) []Prediction {
-	predictions := make([]Prediction, len(c.intents))
-	for index, probability := range c.predictProbabilities(c.vectorize(extractFeatures(sentence))) {
-		predictions[index] = Prediction{c.intents[index], probability}
+	predictions := make([]Prediction, len(c.intentModel.labels))
+	for index, probability := range c.intentModel.predictProbabilities(c.intentModel.vectorize(extractFeatures(sentence))) {
+		predictions[index] = Prediction{c.intentModel.labels[index], probability}
 	}
 	slices.SortStableFunc(predictions, func(a, b Prediction) int { return cmp.Compare(b.Probability, a.Probability) })
 	return predictions
 }
 
-func (c *Classifier) countFeatures(features []feature) {
-	c.exampleCount++
-	for _, current := range features {
-		if _, isKnown := c.featureIndexes[current.name]; !isKnown {
-			c.featureIndexes[current.name] = len(c.documentCounts)
-			c.documentCounts = append(c.documentCounts, 0)
-		}
-		c.documentCounts[c.featureIndexes[current.name]]++
-	}
+// EstimateRisk returns the probability that sentence needs a safety answer. Unknown wording scores 0.5.
+func (c *Classifier) EstimateRisk(sentence Sentence) float64 {
+	probabilities := c.riskModel.predictProbabilities(c.riskModel.vectorize(c.lexicon.extractRiskFeatures(sentence)))
+	return probabilities[slices.Index(c.riskModel.labels, labelSafety)]
 }
 
-// vectorize counts unknown features in the vector's length, so unfamiliar wording lowers the probability.
-func (c *Classifier) vectorize(features []feature) []component {
-	var vector []component
-	squaredLength := 0.0
-	for _, current := range features {
-		featureIndex, isKnown := c.featureIndexes[current.name]
-		documentCount := 0
-		if isKnown {
-			documentCount = c.documentCounts[featureIndex]
-		}
-		value := current.weight * math.Log(float64(c.exampleCount+1)/float64(documentCount+1))
-		squaredLength += value * value
-		if isKnown {
-			vector = append(vector, component{featureIndex, value})
+// EstimateClauseRisk returns the highest risk of a clause that holds a risk concept, or 0. It finds a symptom whose
+// risk is diluted by an ordinary question in the same message.
+func (c *Classifier) EstimateClauseRisk(sentence Sentence) float64 {
+	highestRisk := 0.0
+	for _, clause := range sentence.splitClauses() {
+		if len(c.lexicon.findRiskConcepts(clause)) > 0 {
+			highestRisk = max(highestRisk, c.EstimateRisk(clause))
 		}
 	}
-	for index := range vector {
-		vector[index].value /= math.Sqrt(squaredLength)
-	}
-	return vector
-}
-
-// fitWeights minimizes cross-entropy by stochastic gradient descent.
-func (c *Classifier) fitWeights(examples []trainingExample) {
-	c.weights = make([][]float64, len(c.documentCounts))
-	for index := range c.weights {
-		c.weights[index] = make([]float64, len(c.intents))
-	}
-	vectors := make([][]component, len(examples))
-	for index, example := range examples {
-		vectors[index] = c.vectorize(example.features)
-	}
-	// A fixed seed keeps the answers of all replicas equal.
-	random := rand.New(rand.NewPCG(1, 1))
-	for range epochCount {
-		for _, exampleIndex := range random.Perm(len(examples)) {
-			gradient := c.predictProbabilities(vectors[exampleIndex])
-			gradient[examples[exampleIndex].intentIndex]--
-			for _, current := range vectors[exampleIndex] {
-				row := c.weights[current.featureIndex]
-				for intentIndex, slope := range gradient {
-					row[intentIndex] -= learningRate * slope * current.value
-				}
-			}
-		}
-	}
-}
-
-func (c *Classifier) predictProbabilities(vector []component) []float64 {
-	scores := make([]float64, len(c.intents))
-	for _, current := range vector {
-		for intentIndex, weight := range c.weights[current.featureIndex] {
-			scores[intentIndex] += weight * current.value
-		}
-	}
-	highest, total := slices.Max(scores), 0.0
-	for index, score := range scores {
-		scores[index] = math.Exp(score - highest)
-		total += scores[index]
-	}
-	for index := range scores {
-		scores[index] /= total
-	}
-	return scores
+	return highestRisk
 }

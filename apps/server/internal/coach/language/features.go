@@ -64,3 +64,17 @@ func extractFeatures(sentence Sentence) []feature {
 	}
 	return features
 }
+
+// extractRiskFeatures adds the risk concepts to extractFeatures, and each pair of risk concepts at any distance,
+// such as a vital body part with an abnormal sensation.
+func (l *lexicon) extractRiskFeatures(sentence Sentence) []feature {
+	concepts := l.findRiskConcepts(sentence)
+	features := extractFeatures(sentence)
+	for index, concept := range concepts {
+		features = append(features, feature{"concept " + concept, conceptWeight})
+		for _, earlier := range concepts[:index] {
+			features = append(features, feature{"pair " + earlier + " " + concept, pairWeight})
+		}
+	}
+	return features
+}

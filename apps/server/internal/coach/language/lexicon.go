@@ -15,8 +15,10 @@ type term struct {
 // lexicon holds the synonyms, and the vocabulary that typos are corrected to.
 type lexicon struct {
 	termsByInitial map[byte][]term
-	wordCounts     map[string]int
-	wordsByInitial map[byte][]string
+	// riskTermsByInitial is separate, because a risk term also counts inside a longer synonym.
+	riskTermsByInitial map[byte][]term
+	wordCounts         map[string]int
+	wordsByInitial     map[byte][]string
 }
 
 // section is one "name: item | item" line of a data file.
@@ -36,17 +38,26 @@ func parseSections(data string) []section {
 	return sections
 }
 
-func newLexicon(synonyms, examples []section) *lexicon {
-	built := &lexicon{termsByInitial: map[byte][]term{}, wordCounts: map[string]int{}, wordsByInitial: map[byte][]string{}}
-	for _, concept := range synonyms {
+func indexTerms(concepts []section) map[byte][]term {
+	termsByInitial := map[byte][]term{}
+	for _, concept := range concepts {
 		for _, item := range concept.items {
 			words := splitWords(item)
 			initial := words[0][0]
-			built.termsByInitial[initial] = append(built.termsByInitial[initial],
-				term{words, strings.HasSuffix(item, "*"), concept.name})
+			termsByInitial[initial] = append(termsByInitial[initial], term{words, strings.HasSuffix(item, "*"), concept.name})
 		}
 	}
-	for _, source := range slices.Concat(synonyms, examples) {
+	return termsByInitial
+}
+
+func newLexicon(synonyms, riskConcepts, examples []section) *lexicon {
+	built := &lexicon{
+		termsByInitial:     indexTerms(synonyms),
+		riskTermsByInitial: indexTerms(riskConcepts),
+		wordCounts:         map[string]int{},
+		wordsByInitial:     map[byte][]string{},
+	}
+	for _, source := range slices.Concat(synonyms, riskConcepts, examples) {
 		for _, word := range splitWords(strings.Join(source.items, " ")) {
 			if built.wordCounts[word] == 0 {
 				built.wordsByInitial[word[0]] = append(built.wordsByInitial[word[0]], word)
@@ -84,6 +95,23 @@ func (l *lexicon) findLongestTerms(words []string) []term {
 		}
 	}
 	return longest
+}
+
+// findRiskConcepts returns the distinct concepts of the risk terms in sentence, sorted.
+func (l *lexicon) findRiskConcepts(sentence Sentence) []string {
+	var words, concepts []string
+	for _, current := range sentence.tokens {
+		words = append(words, current.words...)
+	}
+	for index, word := range words {
+		for _, candidate := range l.riskTermsByInitial[word[0]] {
+			if candidate.matchesStartOf(words[index:]) {
+				concepts = append(concepts, candidate.concept)
+			}
+		}
+	}
+	slices.Sort(concepts)
+	return slices.Compact(concepts)
 }
 
 func (t term) matchesStartOf(words []string) bool {

@@ -78,6 +78,19 @@ func (s Sentence) isNegatedAt(index int) bool {
 	return false
 }
 
+// splitClauses splits the sentence at punctuation and at adversative conjunctions.
+func (s Sentence) splitClauses() []Sentence {
+	var clauses []Sentence
+	start := 0
+	for index, current := range s.tokens {
+		if current.words[0] == clauseBreak || current.has("_conjunction") {
+			clauses = append(clauses, Sentence{tokens: s.tokens[start:index]})
+			start = index + 1
+		}
+	}
+	return append(clauses, Sentence{tokens: s.tokens[start:]})
+}
+
 // Mentions reports whether the sentence holds concept, negated or not.
 func (s Sentence) Mentions(concept string) bool {
 	return slices.ContainsFunc(s.tokens, func(t token) bool { return t.has(concept) })
