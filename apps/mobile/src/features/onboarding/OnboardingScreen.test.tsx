@@ -60,7 +60,7 @@ describe('OnboardingScreen', () => {
     renderScreen(<OnboardingScreen />, context);
     await openScheduleStep();
     await continueTo('A little about you');
-    await continueTo('How do you train now? subtitle: 'We only use equipment that you have.' },');
+    await continueTo('How do you train now?');
     await continueTo('How do you eat?');
     await pressControl('checkbox', 'Peanuts');
     await continueTo('Here is your plan');
