@@ -26,6 +26,7 @@ test('player and check-in', async ({ phone }) => {
   await phone.tap(t('player:swap.action'));
   await phone.capture('player-swap', FOLD);
   await phone.page.mouse.click(160, 8);
+  await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
   await logOpenSets(phone);
   await phone.capture('player-exercise-done', FOLD);
 
@@ -33,6 +34,7 @@ test('player and check-in', async ({ phone }) => {
   await phone.tap(t('player:overview'));
   await phone.capture('player-overview', FOLD);
   await phone.page.mouse.click(160, 8);
+  await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
   await logFirstExercise(phone);
   await phone.setRating(t('checkIn:pain.label'), 5);
   await phone.capture('check-in');
